@@ -1,0 +1,28 @@
+import type { AppLifecycle } from './app-lifecycle';
+import type { Clock } from './clock';
+import type { DatabaseFile } from './database';
+import type { Device } from './device';
+import type { ExternalApps } from './external-apps';
+import type { FilePicker } from './file-picker';
+import type { FileStore } from './file-store';
+import type { ImageProcessor } from './image-processor';
+import type { NetworkMonitor } from './network-monitor';
+import type { PageFetcher } from './page-fetcher';
+import type { Pager } from './pager';
+import type { ShareInbox } from './share-inbox';
+
+/** Everything that the app needs from a device. An entry point creates one set per process. */
+export interface Services {
+    appLifecycle: AppLifecycle;
+    clock: Clock;
+    databaseFile: DatabaseFile;
+    device: Device;
+    externalApps: ExternalApps;
+    filePicker: FilePicker;
+    fileStore: FileStore;
+    imageProcessor: ImageProcessor;
+    networkMonitor: NetworkMonitor;
+    pageFetcher: PageFetcher;
+    Pager: Pager;
+    shareInbox: ShareInbox;
+}

@@ -1,0 +1,14 @@
+const MEGABYTE = 1024 * 1024;
+
+/** The input limits that docs/limits.md states. */
+export const LIMITS = {
+    shareFileCount: 100,
+    imageByteCount: 100 * MEGABYTE,
+    videoByteCount: 2048 * MEGABYTE,
+    textByteCount: MEGABYTE,
+    pageByteCount: 5 * MEGABYTE,
+    pageRedirectCount: 10,
+    pageTimeoutMs: 10_000,
+    coverByteCount: 15 * MEGABYTE,
+    importByteCount: 100 * MEGABYTE,
+} as const;

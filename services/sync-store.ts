@@ -6,6 +6,7 @@ export type SyncStoreStatus =
     | { state: 'unreachable' };
 
 export interface CloudFile {
+    /** Letters, digits and `_.+=@~-`; see `utils/cloud-file-name.ts`. */
     name: string;
     /** `false` while the file exists on this device only. */
     isUploaded: boolean;

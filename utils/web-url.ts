@@ -1,7 +1,6 @@
 /**
  * Splits `http` and `https` URLs with one regular expression. The phone's `URL` is a JavaScript
- * polyfill (whatwg-url-minimum), which is too slow for an import of 50,000 links and treats
- * international hosts differently from Node, while a link's key has to be the same everywhere.
+ * polyfill (whatwg-url-minimum), which is too slow for an import of 50,000 links.
  */
 const WEB_URL_PATTERN =
     /^https?:\/\/(?:[^\s/\\?#]*@)?([^\s/\\?#:@<>"|^[\]]+|\[[\da-f:.]+\])(?::(\d{0,5}))?(\/[^?#\r\n]*)?(?:\?([^#\r\n]*))?(?:#(.*))?$/i;

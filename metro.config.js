@@ -1,0 +1,4 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withAppStyles } = require('./theme/with-app-styles');
+
+module.exports = withAppStyles(getDefaultConfig(__dirname));

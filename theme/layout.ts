@@ -7,7 +7,7 @@ export const MIN_TOUCH_TARGET = 44;
 /** From this window width the drawer is a permanent sidebar. */
 export const WIDE_WINDOW_MIN_WIDTH = 900;
 export const SIDEBAR_WIDTH = 264;
-export const DRAWER_WIDTH = 304;
+export const DRAWER_WIDTH = 296;
 /** The width of the `max-w-readable` class, for forms, lists and running text. */
 export const READABLE_WIDTH = 680;
 export const SHEET_MAX_WIDTH = 560;

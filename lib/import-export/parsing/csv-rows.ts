@@ -1,0 +1,51 @@
+import Papa from 'papaparse';
+import { LIMITS } from '@/utils/limits';
+import { yieldWhenDue } from '@/utils/time-slicing';
+import type { TextChunks } from './decode-text';
+
+export interface CsvRow {
+    cells: string[];
+    /** The row's quotes do not pair up; `cells` holds its first line. */
+    isMalformed: boolean;
+}
+
+/** A quoted cell that is still open after this many characters has lost its closing quote. */
+const MAX_ROW_LENGTH = 4 * LIMITS.textByteCount;
+
+/** Appends rows up to the first that is unfinished or malformed, and returns the text from there. */
+function consumeRows(text: string, delimiter: string, isFinal: boolean, rows: CsvRow[]) {
+    let rowStart = 0;
+    let isMalformed = false;
+    Papa.parse<string[]>(text, {
+        delimiter,
+        newline: '\n',
+        step({ data, errors, meta }, parser) {
+            const mayContinue = !isFinal && meta.cursor >= text.length;
+            isMalformed = mayContinue ? text.length - rowStart > MAX_ROW_LENGTH : errors.length > 0;
+            if (mayContinue || isMalformed) return parser.abort();
+            rows.push({ cells: data, isMalformed });
+            rowStart = meta.cursor;
+        },
+    });
+    return { remainder: text.slice(rowStart), isMalformed };
+}
+
+/** Parses chunk by chunk. A stray quote costs its own line, not the rows that follow it. */
+export async function parseCsvRows(chunks: TextChunks, delimiter: string): Promise<CsvRow[]> {
+    const rows: CsvRow[] = [];
+    let pendingText = '';
+    for (const [chunkIndex, chunk] of chunks.entries()) {
+        const isFinal = chunkIndex === chunks.length - 1;
+        let result = consumeRows(pendingText + chunk, delimiter, isFinal, rows);
+        while (result.isMalformed) {
+            const [firstLine = ''] = result.remainder.split('\n', 1);
+            rows.push({ cells: [firstLine], isMalformed: true });
+            await yieldWhenDue();
+            const nextLines = result.remainder.slice(firstLine.length + 1);
+            result = consumeRows(nextLines, delimiter, isFinal, rows);
+        }
+        pendingText = result.remainder;
+        await yieldWhenDue();
+    }
+    return rows;
+}

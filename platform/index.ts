@@ -1,0 +1,38 @@
+import { fetch } from 'expo/fetch';
+import { Paths } from 'expo-file-system';
+import type { Services } from '@/services/services';
+import { systemClock } from '@/utils/system-clock';
+import { createAppLifecycle } from './app-lifecycle';
+import { createDatabaseFile } from './database-file';
+import { device } from './device';
+import { externalApps } from './external-apps';
+import { filePicker } from './file-picker';
+import { createFileStore } from './file-store';
+import { imageProcessor } from './image-processor';
+import { createNetworkMonitor } from './network-monitor';
+import { createPageFetcher } from './page-fetcher';
+import { Pager } from './pager';
+import { createShareInbox } from './share-inbox';
+
+/** Returns the real services. Call it once per process. */
+export function createPlatformServices(): Services {
+    const fileStore = createFileStore(Paths.document);
+    return {
+        appLifecycle: createAppLifecycle(),
+        clock: systemClock,
+        databaseFile: createDatabaseFile(fileStore),
+        device,
+        externalApps,
+        filePicker,
+        fileStore,
+        imageProcessor,
+        networkMonitor: createNetworkMonitor(),
+        pageFetcher: createPageFetcher(fetch, {
+            // Many sites refuse the default agents of OkHttp and CFNetwork.
+            'User-Agent': `Mozilla/5.0 (compatible; Bowerbird/${device.appVersion})`,
+            'Accept-Language': device.getLanguageTags().join(', '),
+        }),
+        Pager,
+        shareInbox: createShareInbox(),
+    };
+}

@@ -34,4 +34,43 @@ const logicProject = {
     transformIgnorePatterns: [`/node_modules/(?!(.*/)?(${ES_MODULE_PACKAGES.join('|')})/)`],
 };
 
-module.exports = { projects: [logicProject], testTimeout: 30_000 };
+/** Packages that only screens import, and that ship Flow, JSX or ES modules. */
+const SCREEN_PACKAGES = [
+    '(@?react-native|@?expo)[^/]*',
+    '@gorhom',
+    '@react-navigation',
+    '@shopify/flash-list',
+    'jotai',
+    'nativewind',
+    'standard-navigation',
+];
+
+/** `*.test.tsx` files render screens, once under the preset of each `platform`. */
+function createScreenProject(platform) {
+    const preset = require(`jest-expo/${platform}/jest-preset`);
+    const transformedPackages = [...ES_MODULE_PACKAGES, ...SCREEN_PACKAGES].join('|');
+    return {
+        preset: `jest-expo/${platform}`,
+        displayName: platform,
+        testMatch: ['<rootDir>/**/*.test.tsx'],
+        resolver: 'react-native-reanimated/jest/resolver.js',
+        moduleNameMapper: {
+            '\\.css$': 'lodash/noop',
+            '^lucide-react-native/icons/(.*)$':
+                '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+        },
+        transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+        transformIgnorePatterns: [
+            `/node_modules/(?!(.*/node_modules/)?(${transformedPackages})/)`,
+            '/node_modules/react-native-reanimated/plugin/',
+            '/node_modules/@react-native/babel-preset/',
+        ],
+        setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+        setupFilesAfterEnv: ['<rootDir>/test/setup/native-libraries.ts'],
+    };
+}
+
+module.exports = {
+    projects: [logicProject, createScreenProject('ios'), createScreenProject('android')],
+    testTimeout: 30_000,
+};

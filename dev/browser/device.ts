@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { version } from '@/package.json';
+import type { Device } from '@/services/device';
+import { createUrlSetting } from './url-setting';
+
+const SCREEN_SIZE = { width: 1170, height: 2532 };
+
+/** A BCP 47 tag, or empty for the browser's languages. */
+export const languageSetting = createUrlSetting('language', z.string(), '');
+export const platformSetting = createUrlSetting('platform', z.enum(['ios', 'android']), 'ios');
+
+/**
+ * Returns the name of this tab's storage. A database admits one connection, so each further tab
+ * takes the next free name and acts as another device.
+ */
+export async function acquireDeviceName(): Promise<string> {
+    for (let deviceNumber = 1; ; deviceNumber++) {
+        const deviceName = `device-${deviceNumber}`;
+        const isAcquired = await new Promise<boolean>((resolve) => {
+            void navigator.locks.request(deviceName, { ifAvailable: true }, (lock) => {
+                resolve(lock !== null);
+                // A promise that never settles holds the lock until the tab closes.
+                return lock && new Promise(() => {});
+            });
+        });
+        if (isAcquired) return deviceName;
+    }
+}
+
+export interface BrowserDevice extends Device {
+    /** Makes the next `getDeviceId` return a new id, as after a reinstall. */
+    eraseDeviceId(): void;
+}
+
+export function createBrowserDevice(deviceName: string): BrowserDevice {
+    const deviceIdKey = `${deviceName}:id`;
+    const language = languageSetting.getValue();
+    const languageTags = language ? [language] : [...navigator.languages];
+    return {
+        platform: platformSetting.getValue(),
+        appVersion: version,
+        async getDeviceId() {
+            const deviceId = localStorage.getItem(deviceIdKey) ?? crypto.randomUUID();
+            localStorage.setItem(deviceIdKey, deviceId);
+            return deviceId;
+        },
+        eraseDeviceId: () => localStorage.removeItem(deviceIdKey),
+        createUuid: () => crypto.randomUUID(),
+        getLanguageTags: () => languageTags,
+        getFirstWeekday: () => (languageTags[0] === 'en-US' ? 0 : 1),
+        getScreenSize: () => SCREEN_SIZE,
+    };
+}

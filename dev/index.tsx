@@ -1,0 +1,29 @@
+import { registerRootComponent } from 'expo';
+import { createApp } from '@/app/create-app';
+import { createBrowserServices } from './browser/browser-services';
+import { clockOffsetDaysSetting } from './browser/clock';
+import { loadLibrary } from './browser/library-loader';
+import { showStartMessage } from './browser/start-message';
+import { PreviewPage } from './panel/preview-page';
+import { createPreviewControls } from './preview-controls';
+
+async function startApp(): Promise<void> {
+    const services = await createBrowserServices();
+    await loadLibrary(services);
+    // On a device, the user leaves the app to change the date.
+    clockOffsetDaysSetting.subscribe(services.appLifecycle.reenterForeground);
+
+    const App = createApp(services);
+    const controls = createPreviewControls(services);
+    registerRootComponent(() => (
+        <PreviewPage controls={controls}>
+            <App />
+        </PreviewPage>
+    ));
+    window.preview = controls;
+}
+
+startApp().catch((error: unknown) => {
+    showStartMessage(`The preview did not start. ${error}`);
+    console.error(error);
+});

@@ -1,0 +1,37 @@
+import { type Share, writeInboxEntry } from '@/lib/capture/write-inbox-entry';
+import type { BrowserServices } from './browser/browser-services';
+import { clockOffsetDaysSetting } from './browser/clock';
+import { languageSetting, platformSetting } from './browser/device';
+import { type LibraryName, replaceLibrary } from './browser/library-loader';
+import { networkSetting } from './browser/network-monitor';
+import { frameSetting } from './panel/frame-layout';
+
+/** What the dev panel and, as `window.preview`, browser tests can do outside the app's own UI. */
+export function createPreviewControls(services: BrowserServices) {
+    return {
+        services,
+        /** Keyed by URL parameter. */
+        settings: {
+            clockOffsetDays: clockOffsetDaysSetting,
+            frame: frameSetting,
+            language: languageSetting,
+            network: networkSetting,
+            platform: platformSetting,
+        },
+        replaceLibrary: (libraryName: LibraryName) => replaceLibrary(services, libraryName),
+        async sendShare(share: Share) {
+            const result = await writeInboxEntry(services, share);
+            if (result.status === 'written') services.shareInbox.notifyEntryAdded();
+            return result;
+        },
+    };
+}
+
+export type PreviewControls = ReturnType<typeof createPreviewControls>;
+
+declare global {
+    interface Window {
+        /** Set when the library has been loaded. */
+        preview: PreviewControls;
+    }
+}

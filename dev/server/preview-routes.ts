@@ -1,0 +1,44 @@
+import { readFile } from 'node:fs/promises';
+import type { IncomingMessage, ServerResponse } from 'node:http';
+import path from 'node:path';
+import { createPageFetcher } from '@/platform/page-fetcher';
+import { handlePageProxyRequest } from './page-proxy';
+import { PAGE_PROXY_PATH } from './page-proxy-protocol';
+
+type RouteHandler = (request: IncomingMessage, response: ServerResponse) => Promise<void>;
+
+const SQLITE_WASM_PATH = require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm');
+
+const httpPageFetcher = createPageFetcher(fetch, {
+    'User-Agent': 'Mozilla/5.0 (compatible; Bowerbird preview)',
+});
+
+function createFileHandler(filePath: string, contentType: string): RouteHandler {
+    return async (_request, response) => {
+        const body = await readFile(filePath);
+        response.writeHead(200, { 'content-type': contentType }).end(body);
+    };
+}
+
+const ROUTES: Record<string, RouteHandler> = {
+    [PAGE_PROXY_PATH]: (request, response) =>
+        handlePageProxyRequest(httpPageFetcher, request, response),
+    // Metro cannot bundle SQLite's WebAssembly build, so the worker loads it from here.
+    '/preview/sqlite3.wasm': createFileHandler(SQLITE_WASM_PATH, 'application/wasm'),
+    '/preview/sqlite3.mjs': createFileHandler(
+        path.join(path.dirname(SQLITE_WASM_PATH), 'index.mjs'),
+        'text/javascript'
+    ),
+    '/preview/logo.svg': createFileHandler(path.resolve(__dirname, '../../assets/logo.svg'), 'image/svg+xml'),
+};
+
+/** Metro middleware that answers the paths in `ROUTES` and passes on every other request. */
+export function handlePreviewRequest(
+    request: IncomingMessage,
+    response: ServerResponse,
+    next: (error?: unknown) => void
+): void {
+    const handleRoute = ROUTES[new URL(request.url ?? '/', 'http://localhost').pathname];
+    if (handleRoute) handleRoute(request, response).catch(next);
+    else next();
+}

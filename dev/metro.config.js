@@ -1,3 +1,4 @@
+require('./server/node-20-polyfills');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const tsx = require('tsx/cjs/api');

@@ -7,7 +7,8 @@ import { PAGE_PROXY_PATH } from './page-proxy-protocol';
 
 type RouteHandler = (request: IncomingMessage, response: ServerResponse) => Promise<void>;
 
-const SQLITE_WASM_PATH = require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm');
+const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
+const SQLITE_DIRECTORY = 'node_modules/@sqlite.org/sqlite-wasm/dist';
 
 const httpPageFetcher = createPageFetcher(fetch, {
     'User-Agent': 'Mozilla/5.0 (compatible; Bowerbird preview)',
@@ -15,7 +16,7 @@ const httpPageFetcher = createPageFetcher(fetch, {
 
 function createFileHandler(filePath: string, contentType: string): RouteHandler {
     return async (_request, response) => {
-        const body = await readFile(filePath);
+        const body = await readFile(path.join(REPOSITORY_ROOT, filePath));
         response.writeHead(200, { 'content-type': contentType }).end(body);
     };
 }
@@ -24,12 +25,12 @@ const ROUTES: Record<string, RouteHandler> = {
     [PAGE_PROXY_PATH]: (request, response) =>
         handlePageProxyRequest(httpPageFetcher, request, response),
     // Metro cannot bundle SQLite's WebAssembly build, so the worker loads it from here.
-    '/preview/sqlite3.wasm': createFileHandler(SQLITE_WASM_PATH, 'application/wasm'),
+    '/preview/sqlite3.wasm': createFileHandler(`${SQLITE_DIRECTORY}/sqlite3.wasm`, 'application/wasm'),
     '/preview/sqlite3.mjs': createFileHandler(
-        path.join(path.dirname(SQLITE_WASM_PATH), 'index.mjs'),
+        `${SQLITE_DIRECTORY}/index.mjs`,
         'text/javascript'
     ),
-    '/preview/logo.svg': createFileHandler(path.resolve(__dirname, '../../assets/logo.svg'), 'image/svg+xml'),
+    '/preview/logo.svg': createFileHandler('assets/logo.svg', 'image/svg+xml'),
 };
 
 /** Metro middleware that answers the paths in `ROUTES` and passes on every other request. */

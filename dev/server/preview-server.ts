@@ -6,6 +6,8 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 const DEV_DIRECTORY = path.resolve(__dirname, '..');
 const POLL_INTERVAL_MS = 200;
+/** Headless mode turns off Expo's mDNS announcement and the download of its desktop debugger. */
+const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
 export interface PreviewServer {
     url: string;
@@ -51,7 +53,7 @@ export async function startPreviewServer(options: {
         [require.resolve('expo/bin/cli'), 'start', '--localhost', '--port', String(port)],
         {
             cwd: DEV_DIRECTORY,
-            env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+            env: { ...process.env, ...EXPO_ENVIRONMENT },
             stdio: ['ignore', options.isOutputShown ? 'inherit' : 'ignore', 'inherit'],
         }
     );

@@ -1,7 +1,9 @@
 import { registerRootComponent } from 'expo';
+import { loadAsync as loadFonts } from 'expo-font';
 import { createApp } from '@/app/create-app';
 import { createBrowserServices } from './browser/browser-services';
 import { clockOffsetDaysSetting } from './browser/clock';
+import { FONT_ASSETS } from './browser/font-assets';
 import { loadLibrary } from './browser/library-loader';
 import { showStartMessage } from './browser/start-message';
 import { PreviewPage } from './panel/preview-page';
@@ -9,7 +11,7 @@ import { createPreviewControls } from './preview-controls';
 
 async function startApp(): Promise<void> {
     const services = await createBrowserServices();
-    await loadLibrary(services);
+    await Promise.all([loadLibrary(services), loadFonts(FONT_ASSETS)]);
     // On a device, the user leaves the app to change the date.
     clockOffsetDaysSetting.subscribe(services.appLifecycle.reenterForeground);
 

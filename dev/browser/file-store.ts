@@ -55,7 +55,9 @@ export async function openBrowserFileStore(name: string): Promise<BrowserFileSto
         getByteCount: async (path) => blobs.get(checkPath(path))?.size ?? null,
         async listDirectory(path) {
             const depth = path.split('/').length;
-            const names = getFilePaths(path).flatMap((filePath) => filePath.split('/')[depth] ?? []);
+            const names = getFilePaths(path).flatMap(
+                (filePath) => filePath.split('/')[depth] ?? []
+            );
             return [...new Set(names)];
         },
         readBytes: async (path) => readBlob(getBlob(path)),

@@ -1,10 +1,16 @@
-import { type PointerEvent, type ReactElement, useRef, useState } from 'react';
-import { flushSync } from 'react-dom';
+import clamp from 'lodash/clamp';
+import {
+    type PointerEvent,
+    type ReactElement,
+    type TransitionEvent,
+    useRef,
+    useState,
+} from 'react';
 import type { PagerProps } from '@/services/pager';
 
 const DRAG_START_DISTANCE = 8;
 const PAGE_CHANGE_DISTANCE = 50;
-const SETTLE_DURATION_MS = 200;
+const SETTLE_TRANSITION = 'transform 200ms ease-out';
 
 interface Gesture {
     startX: number;
@@ -24,9 +30,10 @@ export function BrowserPager({
     children,
     testID,
 }: PagerProps): ReactElement {
-    const trackRef = useRef<HTMLDivElement>(null);
     const gestureRef = useRef<Gesture | null>(null);
     const [dragDistance, setDragDistance] = useState(0);
+    /** The page that the track is sliding to after a drag. */
+    const [settlingIndex, setSettlingIndex] = useState<number | null>(null);
 
     const getTargetIndex = (distance: number): number => pageIndex - Math.sign(distance);
     const hasTargetPage = (distance: number): boolean => getTargetIndex(distance) in children;
@@ -50,25 +57,24 @@ export function BrowserPager({
         }
         event.stopPropagation();
         getSelection()?.removeAllRanges();
-        setDragDistance(hasTargetPage(distance) ? distance : 0);
+        if (settlingIndex !== null) return;
+        // Stopping short of the next page leaves a distance for the transition to cover.
+        const maxDistance = event.currentTarget.clientWidth - 1;
+        setDragDistance(hasTargetPage(distance) ? clamp(distance, -maxDistance, maxDistance) : 0);
     }
 
-    async function endGesture(event: PointerEvent): Promise<void> {
-        const gesture = gestureRef.current;
+    function endGesture(): void {
         gestureRef.current = null;
-        if (!gesture?.isDragging) return;
-        const distance = event.type === 'pointerup' ? event.clientX - gesture.startX : 0;
-        const isPageChanged = Math.abs(distance) >= PAGE_CHANGE_DISTANCE && hasTargetPage(distance);
-        const targetIndex = isPageChanged ? getTargetIndex(distance) : pageIndex;
+        if (dragDistance === 0) return;
+        const isPageChanged = Math.abs(dragDistance) >= PAGE_CHANGE_DISTANCE;
+        setSettlingIndex(isPageChanged ? getTargetIndex(dragDistance) : pageIndex);
+        setDragDistance(0);
+    }
 
-        const keyframe = { transform: getTransform(targetIndex, 0) };
-        const timing = { duration: SETTLE_DURATION_MS, easing: 'ease-out' };
-        await trackRef.current?.animate(keyframe, timing).finished;
-        // Rendering before the next paint keeps the previous page from showing for one frame.
-        flushSync(() => {
-            setDragDistance(0);
-            if (isPageChanged) onPageIndexChange(targetIndex);
-        });
+    function finishSettling(event: TransitionEvent): void {
+        if (event.target !== event.currentTarget || settlingIndex === null) return;
+        setSettlingIndex(null);
+        if (settlingIndex !== pageIndex) onPageIndexChange(settlingIndex);
     }
 
     return (
@@ -83,9 +89,12 @@ export function BrowserPager({
             onDragStart={(event) => event.preventDefault()}
         >
             <div
-                ref={trackRef}
                 className="pager-track"
-                style={{ transform: getTransform(pageIndex, dragDistance) }}
+                style={{
+                    transform: getTransform(settlingIndex ?? pageIndex, dragDistance),
+                    transition: settlingIndex === null ? 'none' : SETTLE_TRANSITION,
+                }}
+                onTransitionEnd={finishSettling}
             >
                 {children.map((page, index) => (
                     <div

@@ -28,7 +28,7 @@
 
 .dev-panel h1 {
     font-size: 16px;
-    font-weight: 700;
+    font-family: var(--bold-font);
 }
 
 .dev-panel section {
@@ -47,7 +47,7 @@
 .dev-panel h2 {
     color: var(--muted-text);
     font-size: 11px;
-    font-weight: 600;
+    font-family: var(--bold-font);
     letter-spacing: 0.05em;
     text-transform: uppercase;
 }
@@ -68,7 +68,7 @@
 }
 
 .dev-panel button {
-    font-weight: 600;
+    font-family: var(--bold-font);
     white-space: nowrap;
     cursor: pointer;
 }
@@ -100,7 +100,7 @@
     border-radius: 99px;
     background: #000000;
     color: #c8c8ce;
-    font: 600 11px var(--page-font);
+    font: 11px var(--bold-font);
     cursor: pointer;
 }
 
@@ -116,7 +116,7 @@
     border-radius: 22px;
     background: var(--surface);
     color: var(--text);
-    font: 600 17px var(--page-font);
+    font: 17px var(--bold-font);
     box-shadow: 0 8px 40px rgb(0 0 0 / 30%);
     pointer-events: none;
 }

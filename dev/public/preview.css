@@ -6,7 +6,8 @@
     --control: light-dark(#f2f2f7, #323236);
     --text: light-dark(#000000, #ffffff);
     --muted-text: light-dark(#6c6c72, #a4a4ab);
-    --page-font: Inter-Regular, Inter, system-ui, sans-serif;
+    --page-font: Inter-Regular, system-ui, sans-serif;
+    --bold-font: Inter-SemiBold, system-ui, sans-serif;
 }
 
 html,
@@ -82,7 +83,7 @@ body,
     display: flex;
     align-items: center;
     justify-content: space-between;
-    font: 600 15px var(--page-font);
+    font: 15px var(--bold-font);
     text-size-adjust: 100%;
 }
 

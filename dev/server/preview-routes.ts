@@ -25,11 +25,11 @@ const ROUTES: Record<string, RouteHandler> = {
     [PAGE_PROXY_PATH]: (request, response) =>
         handlePageProxyRequest(httpPageFetcher, request, response),
     // Metro cannot bundle SQLite's WebAssembly build, so the worker loads it from here.
-    '/preview/sqlite3.wasm': createFileHandler(`${SQLITE_DIRECTORY}/sqlite3.wasm`, 'application/wasm'),
-    '/preview/sqlite3.mjs': createFileHandler(
-        `${SQLITE_DIRECTORY}/index.mjs`,
-        'text/javascript'
+    '/preview/sqlite3.wasm': createFileHandler(
+        `${SQLITE_DIRECTORY}/sqlite3.wasm`,
+        'application/wasm'
     ),
+    '/preview/sqlite3.mjs': createFileHandler(`${SQLITE_DIRECTORY}/index.mjs`, 'text/javascript'),
     '/preview/logo.svg': createFileHandler('assets/logo.svg', 'image/svg+xml'),
 };
 

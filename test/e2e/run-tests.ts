@@ -9,7 +9,8 @@ const testPaths = readdirSync(__dirname)
     .filter((name) => name.endsWith('.e2e.ts'))
     .filter((name) => nameFilters.length === 0 || nameFilters.some((part) => name.includes(part)))
     .map((name) => path.join(__dirname, name));
-if (testPaths.length === 0) throw new Error(`No test file name contains: ${nameFilters.join(', ')}`);
+if (testPaths.length === 0)
+    throw new Error(`No test file name contains: ${nameFilters.join(', ')}`);
 
 void runWithPreview(async (previewUrl) => {
     const testProcess = spawn(

@@ -1,5 +1,6 @@
-import { FONT_FAMILIES } from './typography';
+import { FONT_FAMILIES } from '@/theme/typography';
 
+/** A native build embeds the fonts; only the preview loads them at run time. */
 export const FONT_ASSETS = {
     [FONT_FAMILIES.sans]: require('@/assets/fonts/Inter-Regular.ttf'),
     [FONT_FAMILIES.italic]: require('@/assets/fonts/Inter-Italic.ttf'),

@@ -1,6 +1,7 @@
 import type { Clock } from '@/services/clock';
 import type { SyncStore, SyncStoreStatus } from '@/services/sync-store';
 import { SyncStoreError, type SyncStoreErrorReason } from '@/utils/sync-store-error';
+import { waitForDelay } from '@/utils/wait-for-delay';
 
 export interface FaultInjectingSyncStore extends SyncStore {
     /**
@@ -17,13 +18,12 @@ export function addFaultInjection(store: SyncStore, clock: Clock): FaultInjectin
     let fault: SyncStoreErrorReason | null = null;
     let callDelayMs = 0;
 
-    async function waitForDelay(): Promise<void> {
-        if (callDelayMs === 0) return;
-        await new Promise<void>((resolve) => clock.startTimer(callDelayMs, resolve));
+    async function applyDelay(): Promise<void> {
+        if (callDelayMs > 0) await waitForDelay(clock, callDelayMs);
     }
 
     async function getStatus(): Promise<SyncStoreStatus> {
-        await waitForDelay();
+        await applyDelay();
         if (fault === 'unreachable' || fault === 'signedOut') return { state: fault };
         return store.getStatus();
     }
@@ -33,7 +33,7 @@ export function addFaultInjection(store: SyncStore, clock: Clock): FaultInjectin
         { isUpload } = { isUpload: false }
     ): (...callArguments: Arguments) => Promise<Result> {
         return async (...callArguments) => {
-            await waitForDelay();
+            await applyDelay();
             if (fault !== null && (fault !== 'storageFull' || isUpload)) {
                 throw new SyncStoreError(fault, `The sync store has the injected fault "${fault}"`);
             }

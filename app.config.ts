@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import identifiers from './identifiers.json';
 
 const BRAND_COLOR = '#112fed';
+const ICLOUD_CONTAINER_ID = `iCloud.${identifiers.applicationId}`;
 const LANGUAGE_TAGS = ['en', 'de', 'es', 'fr', 'pt-BR', 'ja', 'ko', 'zh-Hans'];
 
 /** Each file name equals the font's PostScript name, so one `fontFamily` serves both platforms. */
@@ -45,6 +46,9 @@ const config: ExpoConfig = {
         config: { usesNonExemptEncryption: false },
         entitlements: {
             'com.apple.security.application-groups': [`group.${identifiers.applicationId}`],
+            'com.apple.developer.icloud-container-identifiers': [ICLOUD_CONTAINER_ID],
+            'com.apple.developer.icloud-services': ['CloudDocuments'],
+            'com.apple.developer.ubiquity-container-identifiers': [ICLOUD_CONTAINER_ID],
         },
         infoPlist: {
             // Saved links may use plain http. iOS ignores this key when it has a sibling.

@@ -3,6 +3,7 @@ import { Paths } from 'expo-file-system';
 import type { Services } from '@/services/services';
 import { systemClock } from '@/utils/system-clock';
 import { createAppLifecycle } from './app-lifecycle';
+import { createBilling } from './billing/billing';
 import { createDatabaseFile } from './database-file';
 import { device } from './device';
 import { externalApps } from './external-apps';
@@ -13,12 +14,14 @@ import { createNetworkMonitor } from './network-monitor';
 import { createPageFetcher } from './page-fetcher';
 import { Pager } from './pager';
 import { createShareInbox } from './share-inbox';
+import { createSyncStore } from './sync-store';
 
 /** Returns the real services. Call it once per process. */
 export function createPlatformServices(): Services {
     const fileStore = createFileStore(Paths.document);
     return {
         appLifecycle: createAppLifecycle(),
+        billing: createBilling(systemClock),
         clock: systemClock,
         databaseFile: createDatabaseFile(fileStore),
         device,
@@ -34,5 +37,6 @@ export function createPlatformServices(): Services {
         }),
         Pager,
         shareInbox: createShareInbox(),
+        syncStore: createSyncStore(fileStore, systemClock),
     };
 }

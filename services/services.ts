@@ -1,4 +1,5 @@
 import type { AppLifecycle } from './app-lifecycle';
+import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type { DatabaseFile } from './database';
 import type { Device } from './device';
@@ -10,10 +11,12 @@ import type { NetworkMonitor } from './network-monitor';
 import type { PageFetcher } from './page-fetcher';
 import type { Pager } from './pager';
 import type { ShareInbox } from './share-inbox';
+import type { SyncStore } from './sync-store';
 
 /** Everything that the app needs from a device. An entry point creates one set per process. */
 export interface Services {
     appLifecycle: AppLifecycle;
+    billing: Billing;
     clock: Clock;
     databaseFile: DatabaseFile;
     device: Device;
@@ -25,4 +28,5 @@ export interface Services {
     pageFetcher: PageFetcher;
     Pager: Pager;
     shareInbox: ShareInbox;
+    syncStore: SyncStore;
 }

@@ -1,0 +1,21 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { ServicesContext } from '@/hooks/use-services';
+import { StoreContext } from '@/hooks/use-store';
+import type { Runtime } from './runtime';
+
+interface RuntimeProviderProps {
+    runtime: Runtime;
+    children: ReactNode;
+}
+
+/** Makes the process's runtime available to one window's hooks. */
+export function RuntimeProvider({ runtime, children }: RuntimeProviderProps): ReactElement {
+    return (
+        <ServicesContext value={runtime.services}>
+            <StoreContext value={runtime.store}>
+                <QueryClientProvider client={runtime.queryClient}>{children}</QueryClientProvider>
+            </StoreContext>
+        </ServicesContext>
+    );
+}

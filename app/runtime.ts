@@ -1,0 +1,37 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { startQueryCache } from '@/hooks/query-cache';
+import { type JobRunner, startJobRunner } from '@/lib/jobs/job-runner';
+import { startStoreMaintenance } from '@/lib/maintenance/store-maintenance';
+import type { Services } from '@/services/services';
+import { openStore, type Store } from '@/stores/db/store';
+
+/** What exists once per process, however many windows are open. */
+export interface Runtime {
+    services: Services;
+    store: Store;
+    queryClient: QueryClient;
+    jobRunner: JobRunner;
+    /** Ends all background work and closes the database. */
+    stop(): Promise<void>;
+}
+
+/** Opens the library and starts its background work, without waiting for that work. */
+export async function startRuntime(services: Services): Promise<Runtime> {
+    const store = await openStore(services);
+    const maintenance = startStoreMaintenance(services.fileStore, store);
+    const queryCache = startQueryCache(store);
+    const jobRunner = startJobRunner(services, store, {});
+
+    return {
+        services,
+        store,
+        queryClient: queryCache.queryClient,
+        jobRunner,
+        async stop() {
+            await jobRunner.stop();
+            await queryCache.stop();
+            await maintenance.stop();
+            await store.close();
+        },
+    };
+}

@@ -1,0 +1,71 @@
+import memoize from 'lodash/memoize';
+import uniq from 'lodash/uniq';
+import type { ItemFilter } from '@/stores/db/item-lists';
+import { ITEM_COLORS, type ItemColor } from '@/utils/item-colors';
+import { createIndexText, foldText, splitIntoTokens } from '@/utils/text-folding';
+import { COLOR_NAMES } from './color-names';
+
+/** The search field accepts no more than this. */
+export const MAX_QUERY_LENGTH = 500;
+
+/** A quotation, which may be unclosed while the user types, or else one word. */
+const TERM = /["“”„«「][^"“”»」]*["“”»」]?|[^\s"“”„«「]+/g;
+
+type SearchFilter = Pick<ItemFilter, 'colors' | 'searchTokens'>;
+
+export interface SearchQuery {
+    filter: SearchFilter;
+    /** The folded words to highlight. */
+    words: string[];
+    /** The typed words that were read as colors. */
+    colorWords: string[];
+    /** The query with its color words quoted, which searches for them as text. */
+    literalText: string;
+}
+
+const getColorsByName = memoize((languageCode: string): Map<string, ItemColor> => {
+    const colorsByName = new Map<string, ItemColor>();
+    for (const color of ITEM_COLORS) {
+        for (const name of COLOR_NAMES[languageCode]?.[color] ?? []) {
+            colorsByName.set(foldText(name), color);
+        }
+    }
+    return colorsByName;
+});
+
+function findColor(word: string, languageTag: string): ItemColor | undefined {
+    const [languageCode = 'en'] = languageTag.toLowerCase().split('-');
+    const name = foldText(word);
+    return getColorsByName(languageCode).get(name) ?? getColorsByName('en').get(name);
+}
+
+/**
+ * Reads what the user typed. A whole, unquoted color name in English or in the language of
+ * `languageTag` filters by color; every other word has to match as a prefix. Blank text gives `null`.
+ */
+export function parseSearchQuery(text: string, languageTag: string): SearchQuery | null {
+    if (text.length > MAX_QUERY_LENGTH) {
+        throw new RangeError(
+            `The query has ${text.length} characters; the limit is ${MAX_QUERY_LENGTH}`
+        );
+    }
+    const terms = (text.match(TERM) ?? []).map((term) => ({
+        term,
+        color: findColor(term, languageTag),
+    }));
+    if (terms.length === 0) return null;
+
+    const colors = uniq(terms.flatMap(({ color }) => color ?? []));
+    const plainText = terms.flatMap(({ term, color }) => (color ? [] : term)).join(' ');
+    const searchTokens = uniq(splitIntoTokens(createIndexText(plainText)));
+
+    const filter: SearchFilter = {};
+    if (colors.length > 0) filter.colors = colors;
+    if (colors.length === 0 || searchTokens.length > 0) filter.searchTokens = searchTokens;
+    return {
+        filter,
+        words: splitIntoTokens(foldText(plainText)),
+        colorWords: terms.filter(({ color }) => color).map(({ term }) => term),
+        literalText: terms.map(({ term, color }) => (color ? `"${term}"` : term)).join(' '),
+    };
+}

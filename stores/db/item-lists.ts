@@ -1,0 +1,157 @@
+import type { SqlValue } from '@/services/database';
+import type { ItemColor } from '@/utils/item-colors';
+import type { ItemKind } from '@/utils/item-kinds';
+import { CARD_JSON, selectObjects } from './item-queries';
+import type { ItemCard } from './item-types';
+import { type RowReader, selectValues } from './transaction';
+
+export const PAGE_SIZE = 60;
+
+/** `web` includes posts. */
+export type KindFilter = Exclude<ItemKind, 'post'>;
+
+/** Selects items outside the trash. An absent property does not restrict the list. */
+export interface ItemFilter {
+    isArchived?: boolean;
+    kind?: KindFilter;
+    /** The item has one of these colors. */
+    colors?: readonly ItemColor[];
+    topicId?: string;
+    tagKey?: string;
+    /** `createdAt` is at least `start` and less than `end`. */
+    createdRange?: { start: number; end: number };
+    /** Index tokens that all have to match as prefixes. An empty array matches nothing. */
+    searchTokens?: readonly string[];
+}
+
+/** A list is one or more sections, each newest first. A search has heading and text matches. */
+export interface ListCursor {
+    sectionIndex: number;
+    sortKey: number;
+}
+
+export interface ItemPage {
+    cards: ItemCard[];
+    nextCursor: ListCursor | null;
+}
+
+interface ListSection {
+    /** The FROM and WHERE clauses. */
+    source: string;
+    parameters: SqlValue[];
+    sortColumn: string;
+}
+
+export const LIST_START: ListCursor = { sectionIndex: 0, sortKey: Number.MAX_SAFE_INTEGER };
+
+function createConditions(filter: ItemFilter): { sql: string; parameters: SqlValue[] } {
+    const conditions = ['deleted_at IS NULL'];
+    const parameters: SqlValue[] = [];
+    function addCondition(sql: string, ...values: SqlValue[]): void {
+        conditions.push(sql);
+        parameters.push(...values);
+    }
+    const { isArchived, kind, colors, topicId, tagKey, createdRange } = filter;
+    if (isArchived !== undefined) addCondition('is_archived = ?', Number(isArchived));
+    if (kind) addCondition('kind_filter = ?', kind);
+    if (colors) addCondition(`color IN (${colors.map(() => '?').join(', ')})`, ...colors);
+    if (topicId) addCondition('topic_id = ?', topicId);
+    if (tagKey) {
+        addCondition(
+            'items.id IN (SELECT item_id FROM tags WHERE label_key = ? AND is_removed = 0)',
+            tagKey
+        );
+    }
+    if (createdRange) {
+        addCondition('created_at >= ? AND created_at < ?', createdRange.start, createdRange.end);
+    }
+    return { sql: conditions.join(' AND '), parameters };
+}
+
+function createBrowseSection(filter: ItemFilter): ListSection {
+    const { sql, parameters } = createConditions(filter);
+    // The unary plus makes SQLite find a day's few items by date and then sort them.
+    const sortColumn = filter.createdRange ? '+sort_key' : 'sort_key';
+    return { source: `FROM items WHERE ${sql}`, parameters, sortColumn };
+}
+
+function createSearchSection(filter: ItemFilter, matchExpression: string): ListSection {
+    const { sql, parameters } = createConditions(filter);
+    return {
+        source: `FROM item_search
+                 CROSS JOIN items INDEXED BY items_for_search ON sort_key = item_search.rowid
+                 WHERE item_search MATCH ? AND ${sql}`,
+        parameters: [matchExpression, ...parameters],
+        sortColumn: 'item_search.rowid',
+    };
+}
+
+/** Quotes every token, so that nothing a user types is read as FTS5 syntax. */
+function createMatchExpression(tokens: readonly string[]): string {
+    const prefixes = tokens.map((token) => `"${token.replaceAll('"', '""')}"*`);
+    return `(${prefixes.join(' AND ') || '""'})`;
+}
+
+function createSections(filter: ItemFilter): ListSection[] {
+    if (!filter.searchTokens) return [createBrowseSection(filter)];
+    const anywhere = createMatchExpression(filter.searchTokens);
+    const inHeading = `(heading : ${anywhere})`;
+    return [
+        createSearchSection(filter, inHeading),
+        createSearchSection(filter, `${anywhere} NOT ${inHeading}`),
+    ];
+}
+
+/** Returns the page of cards after `cursor`. Its cost does not grow with the depth of `cursor`. */
+export async function getItemPage(
+    reader: RowReader,
+    filter: ItemFilter,
+    cursor: ListCursor = LIST_START
+): Promise<ItemPage> {
+    const cards: ItemCard[] = [];
+    for (const [sectionIndex, section] of createSections(filter).entries()) {
+        if (sectionIndex < cursor.sectionIndex) continue;
+        const { sortKey } = sectionIndex === cursor.sectionIndex ? cursor : LIST_START;
+        // Numbers are bound as floats, and FTS5 uses a rowid bound only when it is an integer.
+        const sectionCards = await selectObjects<ItemCard>(
+            reader,
+            `SELECT ${CARD_JSON} AS json ${section.source}
+             AND ${section.sortColumn} < CAST(? AS INTEGER)
+             ORDER BY ${section.sortColumn} DESC LIMIT ?`,
+            [...section.parameters, sortKey, PAGE_SIZE - cards.length]
+        );
+        cards.push(...sectionCards);
+        const lastCard = cards[PAGE_SIZE - 1];
+        if (lastCard) return { cards, nextCursor: { sectionIndex, sortKey: lastCard.sortKey } };
+    }
+    return { cards, nextCursor: null };
+}
+
+/** Returns the id of every item in the list, in its order. */
+export async function getItemIds(reader: RowReader, filter: ItemFilter): Promise<string[]> {
+    let itemIds: string[] = [];
+    for (const { source, parameters, sortColumn } of createSections(filter)) {
+        const sql = `SELECT items.id AS value ${source} ORDER BY ${sortColumn} DESC`;
+        itemIds = itemIds.concat(await selectValues(reader, sql, parameters));
+    }
+    return itemIds;
+}
+
+export interface MatchCounts {
+    unarchivedCount: number;
+    archivedCount: number;
+}
+
+/** Counts the matches of `filter` in and outside the archive, whatever its `isArchived`. */
+export async function countItems(reader: RowReader, filter: ItemFilter): Promise<MatchCounts> {
+    const unrestrictedFilter = { ...filter, isArchived: undefined };
+    const { source, parameters } = filter.searchTokens
+        ? createSearchSection(unrestrictedFilter, createMatchExpression(filter.searchTokens))
+        : createBrowseSection(unrestrictedFilter);
+    const [counts] = await reader.getRows<MatchCounts>(
+        `SELECT total(NOT is_archived) AS unarchivedCount, total(is_archived) AS archivedCount
+         ${source}`,
+        parameters
+    );
+    return counts ?? { unarchivedCount: 0, archivedCount: 0 };
+}

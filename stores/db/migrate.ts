@@ -1,0 +1,28 @@
+import type { Database } from '@/services/database';
+import { CREATE_LIBRARY } from './migrations/001-library';
+import { runInTransaction } from './transaction';
+
+/** Entry N moves `user_version` from N to N + 1. A released entry never changes. */
+export const MIGRATIONS: readonly string[] = [CREATE_LIBRARY];
+
+export class NewerDatabaseError extends Error {
+    constructor(version: number) {
+        super(`user_version is ${version}; this release reads up to ${MIGRATIONS.length}`);
+        this.name = 'NewerDatabaseError';
+    }
+}
+
+/** Applies the missing migrations, each atomically. A newer database is not written to. */
+export async function migrateDatabase(database: Database): Promise<void> {
+    const [row] = await database.getRows<{ user_version: number }>('PRAGMA user_version');
+    const version = row?.user_version ?? 0;
+    if (version > MIGRATIONS.length) throw new NewerDatabaseError(version);
+
+    await database.executeScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
+    for (const [index, migration] of MIGRATIONS.entries()) {
+        if (index < version) continue;
+        await runInTransaction(database, () =>
+            database.executeScript(`${migration}; PRAGMA user_version = ${index + 1};`)
+        );
+    }
+}

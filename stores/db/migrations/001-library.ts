@@ -1,0 +1,156 @@
+/** Times are milliseconds since the Unix epoch. Paths are relative to the app's file store. */
+export const CREATE_LIBRARY = `
+CREATE TABLE topics (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    name_key TEXT NOT NULL UNIQUE,
+    created_by TEXT NOT NULL
+);
+
+-- A former name of a renamed, merged or deleted topic. successor_id is NULL after a deletion.
+CREATE TABLE topic_aliases (
+    topic_id TEXT NOT NULL,
+    name_key TEXT NOT NULL,
+    successor_id TEXT,
+    PRIMARY KEY (topic_id, name_key)
+) WITHOUT ROWID;
+CREATE INDEX topic_aliases_by_name ON topic_aliases (name_key);
+
+CREATE TABLE items (
+    id TEXT PRIMARY KEY,
+    -- Orders every list and is the rowid of the search row; derived from last_saved_at.
+    sort_key INTEGER NOT NULL UNIQUE,
+    kind TEXT NOT NULL,
+    kind_filter TEXT GENERATED ALWAYS AS (iif(kind = 'post', 'web', kind)),
+    created_at INTEGER NOT NULL,
+    last_saved_at INTEGER NOT NULL,
+    updated_at INTEGER NOT NULL,
+    deleted_at INTEGER,
+    is_archived INTEGER NOT NULL DEFAULT 0,
+    color TEXT,
+    topic_id TEXT,
+    topic_source TEXT NOT NULL DEFAULT 'auto',
+    language TEXT NOT NULL,
+    reading_position REAL NOT NULL DEFAULT 0,
+    -- The three statuses belong to this device and do not sync.
+    page_status TEXT NOT NULL DEFAULT 'none',
+    ocr_status TEXT NOT NULL DEFAULT 'none',
+    sort_status TEXT NOT NULL DEFAULT 'pending',
+    fetched_at INTEGER,
+    cover_path TEXT,
+    cover_width INTEGER,
+    cover_height INTEGER,
+    title TEXT NOT NULL,
+    title_source TEXT NOT NULL,
+    url TEXT,
+    link_key TEXT,
+    site_name TEXT,
+    developer TEXT,
+    community TEXT,
+    -- The clock value of the version that the note was edited from.
+    note_base_clock TEXT,
+    note TEXT
+);
+CREATE UNIQUE INDEX items_by_link_key ON items (link_key) WHERE link_key IS NOT NULL;
+CREATE INDEX items_by_archive ON items (is_archived, sort_key) WHERE deleted_at IS NULL;
+CREATE INDEX items_by_kind ON items (kind_filter, is_archived, sort_key) WHERE deleted_at IS NULL;
+CREATE INDEX items_by_color ON items (color, is_archived, sort_key) WHERE deleted_at IS NULL;
+CREATE INDEX items_by_topic ON items (topic_id, deleted_at, is_archived, sort_key);
+CREATE INDEX items_by_creation ON items (created_at) WHERE deleted_at IS NULL;
+CREATE INDEX items_in_trash ON items (deleted_at) WHERE deleted_at IS NOT NULL;
+-- Lets a search filter and count its matches without reading their rows.
+CREATE INDEX items_for_search ON items (sort_key, is_archived, color, kind) WHERE deleted_at IS NULL;
+
+-- Long text is kept apart, so that lists never read it. Every item has one row.
+CREATE TABLE item_texts (
+    item_id TEXT PRIMARY KEY REFERENCES items ON DELETE CASCADE,
+    word_count INTEGER NOT NULL DEFAULT 0,
+    ocr_text TEXT,
+    body_text TEXT,
+    blocks_json TEXT
+);
+
+CREATE TABLE attachments (
+    id TEXT PRIMARY KEY,
+    item_id TEXT NOT NULL REFERENCES items ON DELETE CASCADE,
+    position INTEGER NOT NULL,
+    local_path TEXT NOT NULL,
+    thumbnail_path TEXT,
+    width INTEGER NOT NULL,
+    height INTEGER NOT NULL,
+    mime TEXT NOT NULL
+);
+CREATE INDEX attachments_by_item ON attachments (item_id, position);
+
+-- A tag's identity is its item and label key, so the same tag added on two devices is one tag.
+CREATE TABLE tags (
+    item_id TEXT NOT NULL REFERENCES items ON DELETE CASCADE,
+    label_key TEXT NOT NULL,
+    label TEXT NOT NULL,
+    position INTEGER NOT NULL,
+    source TEXT NOT NULL,
+    -- A removed tag with source 'user' was removed by the user, and classification cannot add it.
+    is_removed INTEGER NOT NULL,
+    PRIMARY KEY (item_id, label_key)
+) WITHOUT ROWID;
+CREATE INDEX tags_by_label ON tags (label_key, label) WHERE is_removed = 0;
+
+CREATE TABLE summaries (
+    item_id TEXT PRIMARY KEY REFERENCES items ON DELETE CASCADE,
+    -- The state of the latest request belongs to this device; the other columns sync.
+    state TEXT NOT NULL,
+    points_json TEXT NOT NULL DEFAULT '[]',
+    is_sampled INTEGER NOT NULL DEFAULT 0,
+    created_at INTEGER
+);
+
+CREATE TABLE settings (name TEXT PRIMARY KEY, is_enabled INTEGER NOT NULL) WITHOUT ROWID;
+
+CREATE TABLE entitlement (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    trial_start INTEGER,
+    receipts_json TEXT NOT NULL
+);
+
+-- The version of each synced field group. clock ends with the id of the author device.
+CREATE TABLE field_versions (
+    record_type TEXT NOT NULL,
+    record_id TEXT NOT NULL,
+    field_group TEXT NOT NULL,
+    rank INTEGER NOT NULL,
+    clock TEXT NOT NULL,
+    is_pending INTEGER NOT NULL,
+    PRIMARY KEY (record_type, record_id, field_group)
+) WITHOUT ROWID;
+CREATE INDEX pending_changes ON field_versions (record_type, record_id) WHERE is_pending = 1;
+
+CREATE TABLE item_tombstones (item_id TEXT PRIMARY KEY, clock TEXT NOT NULL) WITHOUT ROWID;
+CREATE TABLE item_aliases (item_id TEXT PRIMARY KEY, survivor_id TEXT NOT NULL) WITHOUT ROWID;
+
+-- heading holds title, tags and topic; body holds everything else that is searched.
+CREATE VIRTUAL TABLE item_search USING fts5 (
+    heading, body,
+    content = '', contentless_delete = 1, detail = column, prefix = '1 2 3 4', tokenize = 'ascii'
+);
+CREATE TABLE stale_search_rows (
+    item_id TEXT PRIMARY KEY REFERENCES items ON DELETE CASCADE
+) WITHOUT ROWID;
+
+-- The remaining tables belong to this device.
+CREATE TABLE jobs (
+    id INTEGER PRIMARY KEY AUTOINCREMENT,
+    item_id TEXT NOT NULL REFERENCES items ON DELETE CASCADE,
+    type TEXT NOT NULL,
+    priority INTEGER NOT NULL,
+    resource TEXT NOT NULL,
+    attempt_count INTEGER NOT NULL DEFAULT 0,
+    run_after INTEGER NOT NULL DEFAULT 0,
+    UNIQUE (item_id, type)
+);
+CREATE INDEX jobs_by_priority ON jobs (type, priority DESC, id, run_after, resource);
+CREATE INDEX delayed_jobs ON jobs (run_after) WHERE run_after > 0;
+
+CREATE TABLE imported_inbox_entries (entry_id TEXT PRIMARY KEY) WITHOUT ROWID;
+CREATE TABLE unreferenced_files (path TEXT PRIMARY KEY, is_reserved INTEGER NOT NULL) WITHOUT ROWID;
+CREATE TABLE device_state (name TEXT PRIMARY KEY, value_json TEXT NOT NULL) WITHOUT ROWID;
+`;

@@ -1,0 +1,73 @@
+import { recordFieldWrite } from './field-versions';
+import { filterExistingItemIds } from './item-fields';
+import { selectObjects } from './item-queries';
+import type { RowReader, Transaction } from './transaction';
+
+export type SummaryState = 'running' | 'ready' | 'no_text' | 'failed';
+
+export interface SummaryContent {
+    points: string[];
+    /** The points come from evenly spaced parts of the page, not from all of it. */
+    isSampled: boolean;
+    createdAt: number;
+}
+
+export interface Summary {
+    /** The state of the latest request. */
+    state: SummaryState;
+    /** The latest successful summary, which a failed request leaves in place. */
+    content: SummaryContent | null;
+}
+
+export async function getSummary(reader: RowReader, itemId: string): Promise<Summary | null> {
+    const [summary] = await selectObjects<Summary>(
+        reader,
+        `SELECT json_object('state', state, 'content', iif(created_at IS NULL, NULL, json_object(
+            'points', json(points_json), 'createdAt', created_at,
+            'isSampled', json(iif(is_sampled, 'true', 'false'))))) AS json
+         FROM summaries WHERE item_id = ?`,
+        [itemId]
+    );
+    return summary ?? null;
+}
+
+export async function setSummaryState(
+    transaction: Transaction,
+    itemId: string,
+    state: SummaryState
+): Promise<void> {
+    await transaction.runStatement(
+        `INSERT INTO summaries (item_id, state) SELECT id, ? FROM items WHERE id = ?
+         ON CONFLICT DO UPDATE SET state = excluded.state`,
+        [state, itemId]
+    );
+    transaction.reportChange([], [itemId]);
+}
+
+/** Sets the summary's columns and reports the change. The caller records its version. */
+export async function updateSummaryColumns(
+    transaction: Transaction,
+    itemId: string,
+    { points, isSampled, createdAt }: SummaryContent
+): Promise<void> {
+    await transaction.runStatement(
+        `INSERT OR REPLACE INTO summaries (item_id, state, points_json, is_sampled, created_at)
+         SELECT id, 'ready', ?, ?, ? FROM items WHERE id = ?`,
+        [JSON.stringify(points), Number(isSampled), createdAt, itemId]
+    );
+    transaction.reportChange([], [itemId]);
+}
+
+export async function setSummaryContent(
+    transaction: Transaction,
+    itemId: string,
+    content: SummaryContent
+): Promise<void> {
+    await recordFieldWrite(transaction, {
+        recordType: 'item',
+        recordIds: await filterExistingItemIds(transaction, [itemId]),
+        fieldGroup: 'summary',
+        rank: 0,
+    });
+    await updateSummaryColumns(transaction, itemId, content);
+}

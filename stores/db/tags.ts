@@ -1,0 +1,96 @@
+import uniqBy from 'lodash/uniqBy';
+import { cleanLabel, getLabelKey } from '@/utils/label-key';
+import { recordFieldWrite, SOURCE_RANKS, type WriteSource } from './field-versions';
+import { filterExistingItemIds } from './item-fields';
+import { selectValues, type Transaction } from './transaction';
+
+export interface NewTag {
+    label: string;
+    source: WriteSource;
+    isRemoved?: boolean;
+}
+
+export type TagRow = {
+    item_id: string;
+    label_key: string;
+    label: string;
+    position: number;
+    source: WriteSource;
+    is_removed: boolean;
+};
+
+/** Each tag of an item is versioned as a field group of its own. */
+export function getTagFieldGroup(labelKey: string): string {
+    return `tag:${labelKey}`;
+}
+
+/** Returns the rows of a new item's `tags`, without empty labels and repeats. */
+export function createTagRows(itemId: string, tags: readonly NewTag[]): TagRow[] {
+    const rows = tags.map((tag, position) => ({
+        item_id: itemId,
+        label_key: getLabelKey(tag.label),
+        label: cleanLabel(tag.label),
+        position,
+        source: tag.source,
+        is_removed: tag.isRemoved ?? false,
+    }));
+    return uniqBy(rows, 'label_key').filter((row) => row.label !== '');
+}
+
+/**
+ * Adds `tag` to the items or, with `isRemoved`, removes it. With the source `auto`, a tag that the
+ * user added or removed stays as it is.
+ */
+export async function writeTag(
+    transaction: Transaction,
+    itemIds: readonly string[],
+    { label, source, isRemoved = false }: NewTag
+): Promise<void> {
+    const labelKey = getLabelKey(label);
+    if (labelKey === '') return;
+    const acceptedIds = await recordFieldWrite(transaction, {
+        recordType: 'item',
+        recordIds: await filterExistingItemIds(transaction, itemIds),
+        fieldGroup: getTagFieldGroup(labelKey),
+        rank: SOURCE_RANKS[source],
+    });
+    await transaction.runStatement(
+        `INSERT INTO tags (item_id, label_key, label, source, is_removed, position)
+         SELECT value, ?, ?, ?, ?,
+            (SELECT coalesce(max(position) + 1, 0) FROM tags WHERE item_id = value)
+         FROM json_each(?) WHERE true
+         ON CONFLICT DO UPDATE SET label = excluded.label, source = excluded.source,
+            is_removed = excluded.is_removed,
+            position = iif(is_removed, excluded.position, position)`,
+        [labelKey, cleanLabel(label), source, Number(isRemoved), JSON.stringify(acceptedIds)]
+    );
+    transaction.reportChange(['tags', 'search'], acceptedIds);
+}
+
+function getTaggedItemIds(transaction: Transaction, label: string): Promise<string[]> {
+    return selectValues(
+        transaction,
+        'SELECT item_id AS value FROM tags WHERE label_key = ? AND is_removed = 0',
+        [getLabelKey(label)]
+    );
+}
+
+/** Removes a tag from every item. */
+export async function deleteTag(transaction: Transaction, label: string): Promise<void> {
+    const itemIds = await getTaggedItemIds(transaction, label);
+    await writeTag(transaction, itemIds, { label, source: 'user', isRemoved: true });
+}
+
+/** Renames a tag on every item. Renaming onto an existing tag merges the two. */
+export async function renameTag(
+    transaction: Transaction,
+    label: string,
+    newLabel: string
+): Promise<void> {
+    if (getLabelKey(newLabel) === '') throw new RangeError('newLabel is empty');
+    const itemIds = await getTaggedItemIds(transaction, label);
+    if (getLabelKey(label) !== getLabelKey(newLabel)) {
+        await writeTag(transaction, itemIds, { label, source: 'user', isRemoved: true });
+    }
+    await writeTag(transaction, itemIds, { label: newLabel, source: 'user' });
+}

@@ -1,0 +1,88 @@
+import type { Database, SqlValue } from '@/services/database';
+
+/** What a query needs. Both the store and an open transaction are readers. */
+export type RowReader = Pick<Database, 'getRows'>;
+
+/** A class of queries whose results a write may have changed. */
+export type ChangeScope =
+    /** Which items are in the library, archive or trash, and their order. */
+    | 'membership'
+    /** Kinds and covers. */
+    | 'pages'
+    | 'colors'
+    | 'topics'
+    | 'tags'
+    | 'search'
+    | 'statuses'
+    | 'settings'
+    | 'entitlement'
+    | 'deviceState'
+    | 'jobs'
+    | 'staleSearchRows'
+    | 'unreferencedFiles'
+    | 'pendingChanges';
+
+export interface StoreChange {
+    itemIds: Set<string>;
+    scopes: Set<ChangeScope>;
+}
+
+export interface Transaction extends RowReader, Pick<Database, 'runStatement'> {
+    /** The time at which the transaction began. */
+    readonly time: number;
+    readonly deviceId: string;
+    createUuid(): string;
+    /** Records what subscribers are told after the commit. The `search` scope reindexes `itemIds`. */
+    reportChange(scopes: readonly ChangeScope[], itemIds?: readonly string[]): void;
+}
+
+/** Matches the elements of a JSON array parameter, so that one statement covers any number of rows. */
+export const IN_JSON_ARRAY = 'IN (SELECT value FROM json_each(?))';
+
+export async function runInTransaction<Result>(
+    database: Database,
+    run: () => Promise<Result>
+): Promise<Result> {
+    await database.executeScript('BEGIN IMMEDIATE');
+    try {
+        const result = await run();
+        await database.executeScript('COMMIT');
+        return result;
+    } catch (error) {
+        // After an error such as SQLITE_FULL, SQLite has already rolled back and ROLLBACK fails.
+        await database.executeScript('ROLLBACK').catch(() => undefined);
+        throw error;
+    }
+}
+
+/** Inserts `rows` with one statement. `statement` is the part up to the column list. */
+export async function insertRows(
+    transaction: Pick<Database, 'runStatement'>,
+    statement: string,
+    rows: readonly Record<string, string | number | boolean | null>[]
+): Promise<void> {
+    const [firstRow] = rows;
+    if (!firstRow) return;
+    const columns = Object.keys(firstRow);
+    const values = columns.map((_, index) => `value ->> ${index}`);
+    await transaction.runStatement(
+        `${statement} (${columns.join(', ')}) SELECT ${values.join(', ')} FROM jsonb_each(?)`,
+        [JSON.stringify(rows.map((row) => Object.values(row)))]
+    );
+}
+
+/**
+ * Returns the column named `value` of the query `sql`. SQLite packs it into one JSON array, which
+ * reaches JavaScript much faster than one object per row.
+ */
+export async function selectValues<Value extends SqlValue = string>(
+    reader: RowReader,
+    sql: string,
+    parameters?: readonly SqlValue[]
+): Promise<Value[]> {
+    const [row] = await reader.getRows<{ valuesJson: string }>(
+        `SELECT json_group_array(value) AS valuesJson FROM (${sql})`,
+        parameters
+    );
+    return row ? JSON.parse(row.valuesJson) : [];
+}

@@ -3,7 +3,7 @@ import identifiers from './identifiers.json';
 
 const BRAND_COLOR = '#112fed';
 const ICLOUD_CONTAINER_ID = `iCloud.${identifiers.applicationId}`;
-const LANGUAGE_TAGS = ['en', 'de', 'es', 'fr', 'pt-BR', 'ja', 'ko', 'zh-Hans'];
+export const LANGUAGE_TAGS = ['en', 'de', 'es', 'fr', 'pt-BR', 'ja', 'ko', 'zh-Hans'];
 
 /** Each file name equals the font's PostScript name, so one `fontFamily` serves both platforms. */
 const FONT_NAMES = [

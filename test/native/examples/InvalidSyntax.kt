@@ -1,0 +1,2 @@
+// Input for syntax.check.ts: the parenthesis is unclosed on purpose.
+fun run( {}

@@ -1,9 +1,11 @@
 import { type Share, writeInboxEntry } from '@/lib/capture/write-inbox-entry';
+import { billingSetting } from './browser/billing';
 import type { BrowserServices } from './browser/browser-services';
 import { clockOffsetDaysSetting } from './browser/clock';
 import { languageSetting, platformSetting } from './browser/device';
 import { type LibraryName, replaceLibrary } from './browser/library-loader';
 import { networkSetting } from './browser/network-monitor';
+import { cloudAccountSetting, cloudSetting } from './browser/sync-store';
 import { frameSetting } from './panel/frame-layout';
 
 /** What the dev panel and, as `window.preview`, browser tests can do outside the app's own UI. */
@@ -12,7 +14,10 @@ export function createPreviewControls(services: BrowserServices) {
         services,
         /** Keyed by URL parameter. */
         settings: {
+            billing: billingSetting,
             clockOffsetDays: clockOffsetDaysSetting,
+            cloud: cloudSetting,
+            cloudAccount: cloudAccountSetting,
             frame: frameSetting,
             language: languageSetting,
             network: networkSetting,

@@ -1,5 +1,6 @@
 import type { Services } from '@/services/services';
 import { createBrowserAppLifecycle } from './app-lifecycle';
+import { createBrowserBilling } from './billing';
 import { offsetClock } from './clock';
 import { createBrowserDatabaseFile } from './database-file';
 import { acquireDeviceName, createBrowserDevice } from './device';
@@ -11,23 +12,27 @@ import { settingNetworkMonitor } from './network-monitor';
 import { proxyPageFetcher } from './page-fetcher';
 import { BrowserPager } from './pager';
 import { openBrowserShareInbox } from './share-inbox';
+import { createBrowserSyncStore } from './sync-store';
 
 /** The inferred return type keeps each stand-in's own methods for the dev panel and tests. */
 export async function createBrowserServices() {
     const deviceName = await acquireDeviceName();
+    const fileStore = await openBrowserFileStore(`${deviceName}:files`);
     return {
         appLifecycle: createBrowserAppLifecycle(),
+        billing: createBrowserBilling(),
         clock: offsetClock,
         databaseFile: createBrowserDatabaseFile(deviceName),
         device: createBrowserDevice(deviceName),
         externalApps: browserExternalApps,
         filePicker: browserFilePicker,
-        fileStore: await openBrowserFileStore(`${deviceName}:files`),
+        fileStore,
         imageProcessor: canvasImageProcessor,
         networkMonitor: settingNetworkMonitor,
         pageFetcher: proxyPageFetcher,
         Pager: BrowserPager,
         shareInbox: await openBrowserShareInbox(`${deviceName}:inbox`),
+        syncStore: createBrowserSyncStore(fileStore, offsetClock),
     } satisfies Services;
 }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { BrowserServices } from './browser-services';
+import { eraseCloud } from './sync-store';
 import { createUrlSetting } from './url-setting';
 
 const libraryNameSchema = z.enum(['empty', 'sample', 'large']);
@@ -33,6 +34,8 @@ export async function loadLibrary(services: BrowserServices): Promise<void> {
 
     const libraryName = requestedName === 'stored' ? 'sample' : requestedName;
     await eraseDevice(services);
+    // Sync would otherwise bring the replaced library back.
+    if (requestedName !== 'stored') await eraseCloud();
     localStorage.setItem(await getLoadedLibraryKey(services), libraryName);
 }
 

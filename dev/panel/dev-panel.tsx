@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { PreviewControls } from '@/dev/preview-controls';
+import { AccountSection } from './sections/account-section';
 import { DeviceSection } from './sections/device-section';
 import { LibrarySection } from './sections/library-section';
 import { ShareSection } from './sections/share-section';
@@ -25,6 +26,7 @@ export function DevPanel({ controls, onShared, onClose }: DevPanelProps): ReactE
             <ShareSection controls={controls} onShared={onShared} />
             <LibrarySection controls={controls} />
             <DeviceSection controls={controls} />
+            <AccountSection controls={controls} />
         </aside>
     );
 }

@@ -5,6 +5,7 @@ import { createDriveSyncStore } from '@/platform/google-drive/drive-sync-store';
 import { createIcloudSyncStore } from '@/platform/icloud/icloud-sync-store';
 import type { FileStore } from '@/services/file-store';
 import type { SyncStore } from '@/services/sync-store';
+import { createTemporaryDirectory } from '@/test/cleanup';
 import {
     createFakeDriveAuthorization,
     type DriveServer,
@@ -12,7 +13,6 @@ import {
 } from '@/test/fakes/drive-server';
 import { createFakeIcloudDrive } from '@/test/fakes/icloud-drive-module';
 import { createFakeCloud, createFakeSyncStore } from '@/test/fakes/sync-store';
-import { createTemporaryDirectory } from '@/test/temporary-directory';
 import { systemClock as clock } from '@/utils/system-clock';
 
 const BYTES = Uint8Array.of(0, 1, 254, 255);

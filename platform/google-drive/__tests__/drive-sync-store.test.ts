@@ -6,13 +6,13 @@ import { CHUNK_BYTE_COUNT } from '@/platform/google-drive/drive-transfer';
 import type { Clock } from '@/services/clock';
 import type { FileStore } from '@/services/file-store';
 import type { SyncStore } from '@/services/sync-store';
+import { createTemporaryDirectory } from '@/test/cleanup';
 import { createErrorResponse } from '@/test/fakes/drive-api';
 import {
     createFakeDriveAuthorization,
     type DriveServer,
     startDriveServer,
 } from '@/test/fakes/drive-server';
-import { createTemporaryDirectory } from '@/test/temporary-directory';
 
 const BYTES = Uint8Array.of(1, 2, 3);
 const VIDEO = randomBytes(CHUNK_BYTE_COUNT * 2 + 1000);

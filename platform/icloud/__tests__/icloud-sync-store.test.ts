@@ -2,12 +2,12 @@ import { createNodeFileStore } from '@/dev/node/file-store';
 import type { IcloudDriveModule } from '@/modules/icloud-drive/icloud-drive-module';
 import { createIcloudSyncStore, DOWNLOAD_TIMEOUT_MS } from '@/platform/icloud/icloud-sync-store';
 import type { SyncStore } from '@/services/sync-store';
+import { createTemporaryDirectory } from '@/test/cleanup';
 import {
     type ContainerFile,
     createContainerFile,
     createFakeIcloudDrive,
 } from '@/test/fakes/icloud-drive-module';
-import { createTemporaryDirectory } from '@/test/temporary-directory';
 import { systemClock } from '@/utils/system-clock';
 
 const BYTES = Uint8Array.of(1, 2, 3);

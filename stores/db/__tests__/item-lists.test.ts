@@ -1,0 +1,29 @@
+import { openTestStore } from '@/test/create-test-services';
+import { insertTestItem, insertTestItems } from '@/test/insert-test-item';
+import { getItemIds, getItemPage, PAGE_SIZE } from '../item-lists';
+
+test('continues a list after its cursor although a newer item was saved', async () => {
+    const store = await openTestStore();
+    const [oldestId] = await insertTestItems(store, PAGE_SIZE + 1);
+    const { nextCursor } = await getItemPage(store, {});
+    await insertTestItem(store);
+
+    const page = await getItemPage(store, {}, nextCursor);
+
+    expect(page).toMatchObject({ cards: [{ id: oldestId }], nextCursor: null });
+});
+
+test.each([
+    [{ kind: 'web' }, { kind: 'post' }, { kind: 'video' }],
+    [{ colors: ['red'] }, { color: 'red' }, { color: 'blue' }],
+    [{ isArchived: true }, { isArchived: true }, {}],
+    [{ tagKey: 'figs' }, { tags: [{ label: 'Figs', source: 'auto' }] }, {}],
+    [{ createdRange: { start: 1000, end: 2000 } }, { createdAt: 1000 }, { createdAt: 2000 }],
+    [{}, {}, { deletedAt: 1000 }],
+])('filters by %j', async (filter, matchingFields, otherFields) => {
+    const store = await openTestStore();
+    const itemId = await insertTestItem(store, matchingFields);
+    await insertTestItem(store, otherFields);
+
+    expect(await getItemIds(store, filter)).toEqual([itemId]);
+});

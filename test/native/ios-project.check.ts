@@ -85,6 +85,18 @@ test.each(['Bowerbird', 'ShareExtension'])('%s is entitled to the App Group', (t
 });
 
 describe('the app', () => {
+    test('is entitled to its iCloud Drive container', () => {
+        const containerIds = [`iCloud.${identifiers.applicationId}`];
+
+        expect(
+            readPlist(`ios/${getBuildSettings('Bowerbird').CODE_SIGN_ENTITLEMENTS}`)
+        ).toMatchObject({
+            'com.apple.developer.icloud-container-identifiers': containerIds,
+            'com.apple.developer.icloud-services': ['CloudDocuments'],
+            'com.apple.developer.ubiquity-container-identifiers': containerIds,
+        });
+    });
+
     test('may load plain http pages', () => {
         expect(readPlist('ios/Bowerbird/Info.plist').NSAppTransportSecurity).toEqual({
             NSAllowsArbitraryLoads: true,

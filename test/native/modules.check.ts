@@ -34,9 +34,9 @@ describe.each([
     });
 });
 
-test('every native module that platform/ requires is defined', () => {
+test('every native module that TypeScript requires is defined', () => {
     const requiredNames = findMatches(
-        readProjectFiles('platform', '.ts'),
+        readProjectFiles('platform', '.ts') + readProjectFiles('modules', '.ts'),
         /require\w*NativeModule(?:<\w+>)?\(\s*'(\w+)'/g
     );
     const sources = readProjectFiles('modules', '.swift') + readProjectFiles('modules', '.kt');

@@ -14,7 +14,7 @@ function ActionBarButton({ label, icon, isDestructive, ...props }: Action): Reac
     const color = isDestructive ? 'destructive' : 'foreground';
     return (
         <Pressable
-            className="min-h-11 shrink grow basis-auto items-center gap-1 px-1 pt-1"
+            className="min-h-11 shrink grow items-center gap-1 px-1 pt-1"
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={label}
             {...props}

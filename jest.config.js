@@ -66,7 +66,10 @@ function createScreenProject(platform) {
             '/node_modules/@react-native/babel-preset/',
         ],
         setupFiles: ['react-native-gesture-handler/jestSetup.js'],
-        setupFilesAfterEnv: ['<rootDir>/test/setup/native-libraries.ts'],
+        setupFilesAfterEnv: [
+            '<rootDir>/test/setup/native-libraries.ts',
+            '<rootDir>/test/setup/testing-library.ts',
+        ],
     };
 }
 

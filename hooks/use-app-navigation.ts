@@ -10,6 +10,7 @@ import {
     useRoute,
 } from '@react-navigation/native';
 import { useCallback } from 'react';
+import type { ItemFilter } from '@/stores/db/item-lists';
 import type { ItemColor } from '@/utils/item-colors';
 
 export interface LibraryParams {
@@ -29,7 +30,8 @@ export type DrawerRoutes = {
 
 export type StackRoutes = {
     Drawer: NavigatorScreenParams<DrawerRoutes> | undefined;
-    ItemDetail: { itemId: string };
+    /** `list` selects the items that a swipe moves between. */
+    ItemDetail: { itemId: string; list?: ItemFilter };
     Reader: { itemId: string };
     Privacy: undefined;
     Import: undefined;

@@ -16,10 +16,12 @@ import { Icon } from '@/components/ui/icon';
 import { Logo } from '@/components/ui/logo';
 import { Text } from '@/components/ui/text';
 import type { DrawerRoutes, LibraryParams } from '@/hooks/use-app-navigation';
+import { useLibraryCounts } from '@/hooks/use-library-counts';
 import { useIsWideWindow } from '@/hooks/use-window-size';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { DrawerRow } from './drawer-row';
 import { DrawerSection } from './drawer-section';
+import { DrawerTopics } from './drawer-topics';
 
 const DESTINATIONS = [
     { routeName: 'Library', labelKey: 'screens.library', icon: LayoutDashboard },
@@ -33,6 +35,11 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
     const { t } = useTranslation();
     const insets = useSafeAreaInsets();
     const isVisible = useIsWideWindow() || getDrawerStatusFromState(state) === 'open';
+    const counts = useLibraryCounts();
+    const itemCounts: Partial<Record<keyof DrawerRoutes, number>> = {
+        Library: counts?.libraryCount,
+        Trash: counts?.trashCount,
+    };
     const route = state.routes[state.index];
     const libraryParams: LibraryParams = (route?.name === 'Library' && route.params) || {};
     const isLibraryFiltered = Boolean(libraryParams.topicId ?? libraryParams.color);
@@ -68,6 +75,7 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
                             start={
                                 <Icon icon={icon} color={isSelected ? 'accent' : 'foreground'} />
                             }
+                            itemCount={itemCounts[routeName]}
                             isSelected={isSelected}
                             onPress={() => openRoute(routeName)}
                         />
@@ -80,6 +88,10 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
                         className="-mt-1 px-[3px]"
                     />
                 </DrawerSection>
+                <DrawerTopics
+                    selectedTopicId={libraryParams.topicId}
+                    onTopicPress={(topicId) => openRoute('Library', { topicId })}
+                />
             </ScrollView>
         </View>
     );

@@ -1,11 +1,12 @@
 import BottomSheet, { type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThemeColors } from '@/hooks/use-theme-colors';
 import { useWindowHeight, useWindowWidth } from '@/hooks/use-window-size';
 import { RADII, SHEET_MAX_WIDTH } from '@/theme/layout';
 import { SheetBackdrop } from './sheet-backdrop';
+import { IsSheetSlidingInContext } from './sheet-context';
 
 const TALL_SNAP_POINTS = ['72%'];
 const TOP_MARGIN = 12;
@@ -34,6 +35,7 @@ export function SheetPanel({
     children,
 }: SheetPanelProps): ReactElement {
     const sheetRef = useRef<BottomSheet>(null);
+    const [isSlidingIn, setIsSlidingIn] = useState(true);
     const colors = useThemeColors();
     const topInset = useSafeAreaInsets().top + TOP_MARGIN;
     const maxHeight = useWindowHeight() - topInset;
@@ -61,6 +63,7 @@ export function SheetPanel({
     );
 
     function handleSnap(snapIndex: number): void {
+        setIsSlidingIn(false);
         // The library ignores a close request that arrives before its first layout.
         if (!isOpen && snapIndex >= 0) {
             onHidden();
@@ -93,7 +96,7 @@ export function SheetPanel({
             onChange={handleSnap}
             onClose={onHidden}
         >
-            {children}
+            <IsSheetSlidingInContext value={isSlidingIn}>{children}</IsSheetSlidingInContext>
         </BottomSheet>
     );
 }

@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
-import { Switch as NativeSwitch } from 'react-native';
-import { useThemeColors } from '@/hooks/use-theme-colors';
-import { ITEM_COLOR_VALUES } from '@/theme/colors';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { mergeClasses } from '@/theme/merge-classes';
+import { playSelectionHaptic } from './haptics';
+import { Pressable } from './pressable';
+
+const THUMB_TRAVEL = 20;
+const THUMB_DURATION_MS = 160;
 
 interface SwitchProps {
     /** Read by screen readers. */
@@ -11,14 +16,32 @@ interface SwitchProps {
     disabled?: boolean;
 }
 
-export function Switch({ label, ...props }: SwitchProps): ReactElement {
-    const colors = useThemeColors();
+/** Drawn here because React Native's switch has the outdated AppCompat look on Android. */
+export function Switch({ label, value, onValueChange, disabled }: SwitchProps): ReactElement {
+    const thumbStyle = useAnimatedStyle(() => ({
+        marginStart: withTiming(value ? THUMB_TRAVEL : 0, { duration: THUMB_DURATION_MS }),
+    }));
+
     return (
-        <NativeSwitch
+        <Pressable
+            role="switch"
             aria-label={label}
-            trackColor={{ false: colors.track, true: ITEM_COLOR_VALUES.green }}
-            thumbColor={colors.white}
-            {...props}
-        />
+            aria-checked={value}
+            disabled={disabled}
+            feedback="dim"
+            hitSlop={8}
+            onPress={() => {
+                playSelectionHaptic();
+                onValueChange(!value);
+            }}
+            className={mergeClasses(
+                'w-[51px] rounded-full p-0.5',
+                value ? 'bg-item-green' : 'bg-track'
+            )}
+        >
+            <Animated.View style={thumbStyle}>
+                <View className="h-[27px] w-[27px] rounded-full bg-white" />
+            </Animated.View>
+        </Pressable>
     );
 }

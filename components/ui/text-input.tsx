@@ -1,18 +1,41 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import type { ComponentProps, ReactElement } from 'react';
-import { TextInput as NativeTextInput } from 'react-native';
+import {
+    type ComponentProps,
+    type ReactElement,
+    use,
+    useEffect,
+    useImperativeHandle,
+    useRef,
+} from 'react';
+import { TextInput as NativeTextInput, type TextInputInstance } from 'react-native';
 import { useThemeColors } from '@/hooks/use-theme-colors';
 import { mergeClasses } from '@/theme/merge-classes';
+import { IsSheetSlidingInContext } from './sheet-context';
 
 export type TextInputProps = ComponentProps<typeof NativeTextInput>;
 
 /** A text input in the theme's font and colors, without a box. It also works inside a `Sheet`. */
-export function TextInput({ className, onFocus, ...props }: TextInputProps): ReactElement {
+export function TextInput({
+    ref,
+    autoFocus,
+    className,
+    onFocus,
+    ...props
+}: TextInputProps): ReactElement {
     const colors = useThemeColors();
     const enclosingSheet = useBottomSheetInternal(true);
+    const inputRef = useRef<TextInputInstance>(null);
+    useImperativeHandle(ref, () => inputRef.current as TextInputInstance, []);
+
+    // Focusing an input that is still below the window's edge would displace its sheet.
+    const isSheetSlidingIn = use(IsSheetSlidingInContext);
+    useEffect(() => {
+        if (autoFocus && !isSheetSlidingIn) inputRef.current?.focus();
+    }, [autoFocus, isSheetSlidingIn]);
 
     return (
         <NativeTextInput
+            ref={inputRef}
             placeholderTextColor={colors.muted}
             cursorColor={colors.accent}
             className={mergeClasses(
@@ -21,8 +44,10 @@ export function TextInput({ className, onFocus, ...props }: TextInputProps): Rea
             )}
             onFocus={(event) => {
                 // A sheet moves above the keyboard only after one of its inputs became the target.
-                const { target } = event.nativeEvent;
-                enclosingSheet?.animatedKeyboardState.set((state) => ({ ...state, target }));
+                enclosingSheet?.animatedKeyboardState.set((state) => ({
+                    ...state,
+                    target: event.nativeEvent.target,
+                }));
                 onFocus?.(event);
             }}
             {...props}

@@ -4,9 +4,9 @@ import { AccessibilityInfo, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '@/hooks/use-services';
 import { toastAtom } from '@/hooks/use-toast';
 import { bottomBarHeightAtom } from '@/hooks/use-toast-clearance';
-import type { Clock } from '@/services/clock';
 import { Button } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -15,7 +15,8 @@ const TOAST_DURATION_MS = 4_000;
 const ACTION_TOAST_DURATION_MS = 8_000;
 
 /** Shows this window's toast above the keyboard, the home indicator and any action bar. */
-export function ToastHost({ clock }: { clock: Clock }): ReactElement | null {
+export function ToastHost(): ReactElement | null {
+    const { clock } = useServices();
     const [toast, setToast] = useAtom(toastAtom);
     const bottom = Math.max(useAtomValue(bottomBarHeightAtom), useSafeAreaInsets().bottom);
 

@@ -1,6 +1,7 @@
 import type { ItemColor } from '@/utils/item-colors';
 
 export type ImportSource =
+    | 'backup'
     | 'bowerbird'
     | 'browser'
     | 'csv'
@@ -56,6 +57,8 @@ export interface SourceRows {
 /** A validated row. At least one of `url` and `text` is set. */
 export interface ImportRecord {
     url: string | null;
+    /** Set for a link, and not for a text. */
+    linkKey: string | null;
     text: string | null;
     title: string | null;
     note: string | null;

@@ -1,6 +1,6 @@
 import escapeHtml from 'lodash/escape';
 import { formatTagList } from '@/lib/import-export/parsing/field-values';
-import type { ExportedItem } from './exported-item';
+import type { ExportedItem } from '@/stores/db/export-queries';
 
 const HEADER = `<!DOCTYPE NETSCAPE-Bookmark-file-1>
 <META HTTP-EQUIV="Content-Type" CONTENT="text/html; charset=UTF-8">

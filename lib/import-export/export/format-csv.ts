@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { FORMULA_PATTERN } from '@/lib/import-export/csv-formula';
 import { formatTagList } from '@/lib/import-export/parsing/field-values';
-import type { ExportedItem } from './exported-item';
+import type { ExportedItem } from '@/stores/db/export-queries';
 
 /** Excel reads a file as UTF-8 only when it starts with this. */
 const BYTE_ORDER_MARK = '\uFEFF';

@@ -9,13 +9,15 @@ import { parseUrlList } from './url-list';
 
 /** Excludes a Markdown link such as `[Title](https://…)`. */
 const JSON_START = /^\s*(\{|\[\s*([[\]{"]|null|$))/;
+/** JSON behind a comment or a code fence, which must not pass for a list of URLs. */
+const JSON_OBJECT = /\{\s*"\w+"\s*:/;
 const MARKUP_START = /^\s*<[!?a-z][^:>]*[\s>]/i;
 
 /** Recognizes the format from the start of the text, and maps its rows. */
 export async function parseText(chunks: TextChunks): Promise<SourceRows> {
     const leadingText = chunks.slice(0, 2).join('');
     if (leadingText.trim() === '') throw new ImportError('emptyFile', 'The file is empty.');
-    if (leadingText.slice(0, 64).includes('\0')) {
+    if (/\0.?\0/s.test(leadingText.slice(0, 64))) {
         throw new ImportError(
             'invalidEncoding',
             'The file is binary, or UTF-16 without a byte order mark. Save it as UTF-8 text.'
@@ -30,6 +32,8 @@ export async function parseText(chunks: TextChunks): Promise<SourceRows> {
 
     const layout = await findCsvLayout(leadingText);
     if (layout) return parseCsvTable(chunks, layout);
+
+    if (JSON_OBJECT.test(leadingText)) return parseJsonDocument(chunks);
 
     const list = await parseUrlList(chunks);
     if (list.rows.some((row) => getWebUrl(row.url ?? ''))) return list;

@@ -1,3 +1,4 @@
+import { getItemLabel } from '@/lib/import-export/import/import-plan';
 import type {
     ImportRecord,
     RowIssue,
@@ -19,20 +20,17 @@ export interface ValidatedRows {
     incompleteRows: RowIssue[];
 }
 
-const MAX_LABEL_LENGTH = 200;
-
 function trimToNull(text: string | null | undefined): string | null {
-    return text?.trim() || null;
+    return text?.replaceAll('\0', '').trim() || null;
 }
 
 function createIssue(row: SourceRow, reason: RowIssue['reason'], value?: string): RowIssue {
-    const label = [row.title, row.url, row.text].map(trimToNull).find(Boolean) ?? '';
     return {
         rowNumber: row.rowNumber,
         fileName: row.fileName,
         reason,
-        label: label.slice(0, MAX_LABEL_LENGTH),
-        value: value?.slice(0, MAX_LABEL_LENGTH),
+        label: getItemLabel([row.title, row.url, row.text]),
+        value: value && getItemLabel([value]),
     };
 }
 
@@ -48,6 +46,7 @@ function createRecord(row: SourceRow, savedAt: number | null): ImportRecord | Sk
     const title = trimToNull(row.title?.replace(/\s*[\n\t]\s*/g, ' '));
     return {
         url,
+        linkKey: url && !text ? getLinkKey(url) : null,
         text,
         title: title === sourceUrl ? null : title,
         note: trimToNull(row.note),
@@ -88,7 +87,7 @@ export async function validateRows(
             result.skippedRows.push(createIssue(row, record));
             continue;
         }
-        const key = record.text ? `text:${record.text}` : getLinkKey(record.url ?? '');
+        const key = record.linkKey ?? `text ${record.text}`;
         const firstRecord = recordsByKey.get(key);
         if (firstRecord) {
             mergeRepeatedRecord(firstRecord, record);

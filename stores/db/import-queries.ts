@@ -1,0 +1,84 @@
+import { getLabelKey } from '@/utils/label-key';
+import type { TopicRecord } from './export-queries';
+import { createClockValue } from './hybrid-clock';
+import { findOrCreateTopic } from './topics';
+import { IN_JSON_ARRAY, type RowReader, selectValues, type Transaction } from './transaction';
+
+export interface SavedText {
+    id: string;
+    sortKey: number;
+    text: string;
+}
+
+/** Returns the next text items after `afterSortKey`, trashed ones included. */
+export function getSavedTexts(
+    reader: RowReader,
+    afterSortKey: number,
+    limit: number
+): Promise<SavedText[]> {
+    return reader.getRows(
+        `SELECT id, sort_key AS sortKey, coalesce(body_text, '') AS text
+         FROM items CROSS JOIN item_texts ON item_id = id
+         WHERE sort_key > ? AND kind = 'text' ORDER BY sort_key LIMIT ?`,
+        [afterSortKey, limit]
+    );
+}
+
+/**
+ * Maps each of `itemIds` that this library knows to the item that has it now: itself, the survivor
+ * of its merge, or `null` after a purge.
+ */
+export async function resolveItemIds(
+    reader: RowReader,
+    itemIds: readonly string[]
+): Promise<Map<string, string | null>> {
+    const itemIdsJson = JSON.stringify(itemIds);
+    const rows = await reader.getRows<{ itemId: string; currentId: string | null }>(
+        `SELECT item_id AS itemId, NULL AS currentId FROM item_tombstones
+         WHERE item_id ${IN_JSON_ARRAY}
+         UNION ALL SELECT item_id, (SELECT id FROM items WHERE id = survivor_id) FROM item_aliases
+         WHERE item_id ${IN_JSON_ARRAY}
+         UNION ALL SELECT id, id FROM items WHERE id ${IN_JSON_ARRAY}`,
+        [itemIdsJson, itemIdsJson, itemIdsJson]
+    );
+    return new Map(rows.map(({ itemId, currentId }) => [itemId, currentId]));
+}
+
+/**
+ * Dates restored items and their field versions at `updatedAt`. An edit that another device made
+ * after the backup then still wins when it arrives.
+ */
+export async function backdateItems(
+    transaction: Transaction,
+    items: readonly { id: string; updatedAt: number }[]
+): Promise<void> {
+    const rowsJson = JSON.stringify(
+        items.map(({ id, updatedAt }) => {
+            const time = Math.min(updatedAt, transaction.time);
+            return [id, updatedAt, createClockValue(time, transaction.deviceId, null)];
+        })
+    );
+    await transaction.runStatement(
+        `UPDATE items SET updated_at = restored.value ->> 1 FROM json_each(?) AS restored
+         WHERE items.id = restored.value ->> 0`,
+        [rowsJson]
+    );
+    await transaction.runStatement(
+        `INSERT INTO field_versions (record_type, record_id, field_group, rank, clock, is_pending)
+         SELECT record_type, record_id, field_group, rank, restored.value ->> 2, is_pending
+         FROM json_each(?) AS restored CROSS JOIN field_versions
+         WHERE record_type = 'item' AND record_id = restored.value ->> 0
+         ON CONFLICT DO UPDATE SET clock = excluded.clock`,
+        [rowsJson]
+    );
+}
+
+/** Creates `topic` unless it exists, or the user has renamed, merged or deleted it here. */
+export async function restoreTopic(transaction: Transaction, topic: TopicRecord): Promise<void> {
+    const aliases = await selectValues(
+        transaction,
+        'SELECT topic_id AS value FROM topic_aliases WHERE name_key = ?',
+        [getLabelKey(topic.name)]
+    );
+    if (aliases.length === 0) await findOrCreateTopic(transaction, topic.name, topic.createdBy);
+}

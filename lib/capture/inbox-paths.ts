@@ -7,3 +7,7 @@ export const MANIFEST_FILE_NAME = 'manifest.json';
 export function getEntryDirectory(entryId: string): string {
     return `${INBOX_DIRECTORY}/${entryId}`;
 }
+
+export function getEntryFilePath(entryId: string, fileName: string): string {
+    return `${getEntryDirectory(entryId)}/${fileName}`;
+}

@@ -16,10 +16,14 @@ const SENTENCE_BREAK_PATTERN = /[\p{L}\p{N}]{3}[.!?]\s+(?=\S)|[。！？](?=\S)/
 /** What share buttons append after the URL: `via @name`, or hashtags. */
 const ATTRIBUTION_PATTERN = /^\s*((via\s+)?[@#]\S+(\s+|$))+$/;
 
-export type SharedText =
-    /** `caption` is the text that came with the URL; it may be empty. */
-    | { type: 'link'; url: string; caption: string }
-    | { type: 'text'; bodyText: string; sourceUrl: string | null };
+export interface SharedLink {
+    type: 'link';
+    url: string;
+    /** The text that came with the URL; it may be empty. */
+    caption: string;
+}
+
+export type SharedText = SharedLink | { type: 'text'; bodyText: string; sourceUrl: string | null };
 
 type TextFacts = Pick<InboxManifest, 'text' | 'subject' | 'url'>;
 
@@ -61,7 +65,7 @@ function toQuotation(text: string, url: string, subject: string): SharedText | n
     return { type: 'text', bodyText, sourceUrl: url };
 }
 
-function findLink(text: string, subject: string): Extract<SharedText, { type: 'link' }> | null {
+function findLink(text: string, subject: string): SharedLink | null {
     const wholeUrl = findWholeUrl(text);
     if (wholeUrl !== null) return { type: 'link', url: wholeUrl, caption: '' };
     if (text.length > MAX_SEARCHED_LENGTH) return null;
@@ -97,7 +101,8 @@ function trimSeparators(text: string): string {
     return text.replace(/^[\s\-–—|:：,，.。)>」]+/, '').replace(/[\s\-–—|:：,，(<「]+$/, '');
 }
 
-function isTitleLike(caption: string): boolean {
+/** Tells a title from a paragraph or a list. */
+export function isTitleLike(caption: string): boolean {
     return (
         caption.length <= MAX_TITLE_LENGTH &&
         caption.split(/\s*\n\s*/).length <= MAX_TITLE_LINE_COUNT &&

@@ -16,12 +16,6 @@ export function createDatabaseFile(documentFiles: FileStore): DatabaseFile {
                 // That cleanup also finalizes FTS5's own statements, which FTS5 then frees again.
                 finalizeUnusedStatementsBeforeClosing: false,
             });
-            try {
-                await connection.execAsync('PRAGMA journal_mode = WAL');
-            } catch (error) {
-                await connection.closeAsync();
-                throw error;
-            }
             return createCachingDatabase(connection);
         },
         // One rename takes the database together with its WAL and shared-memory files.

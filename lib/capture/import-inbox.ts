@@ -1,4 +1,5 @@
 import { isInboxEntryImported } from '@/stores/db/inbox-receipts';
+import { logError } from '@/utils/log-error';
 import { isStorageFullError } from '@/utils/storage-full-error';
 import type { CaptureContext } from './capture-context';
 import { type StoredProblem, storeProblem, type WaitReason } from './capture-problems';
@@ -9,11 +10,12 @@ import { saveInboxEntry } from './save-inbox-entry';
 
 /**
  * Imports every entry in the inbox, and returns the reason of each one that has to wait. One
- * entry's failure never stops the others. Calls must not overlap; see `createInboxImporter`.
+ * entry's failure never stops the others. Calls must not overlap; see `startInboxImporter`.
  */
-export async function importInbox(context: CaptureContext): Promise<WaitReason[]> {
+export async function importInbox(context: CaptureContext, signal: AbortSignal): Promise<WaitReason[]> {
     const waitReasons: WaitReason[] = [];
     for (const entryId of await listEntryIds(context)) {
+        if (signal.aborted) break;
         const waitReason = await importWithRetries(context, entryId);
         if (waitReason) waitReasons.push(waitReason);
     }
@@ -47,7 +49,7 @@ async function importWithRetries(
             lastError = error;
         }
     }
-    console.warn(`Inbox entry ${entryId} stays for the next import`, lastError);
+    logError(`Importing inbox entry ${entryId}`, lastError);
     return null;
 }
 

@@ -1,7 +1,9 @@
 import { Mutex } from 'async-mutex';
 import type { Services } from '@/services/services';
 import type { Unsubscribe } from '@/services/subscription';
+import type { Store } from '@/stores/db/store';
 import { createEmitter } from '@/utils/emitter';
+import { createSerialTask } from '@/utils/serial-task';
 import type { CaptureContext } from './capture-context';
 import {
     type CaptureProblem,
@@ -27,14 +29,21 @@ export interface InboxImporter {
     dismissProblem(reason: CaptureProblem['reason']): Promise<void>;
     /** Returns the entries that were quarantined as `failed` to the inbox, and imports them. */
     retryFailedEntries(): Promise<void>;
+    stop(): Promise<void>;
 }
 
-export function createInboxImporter(context: CaptureContext): InboxImporter {
-    const { store, services } = context;
+/**
+ * Imports now, whenever the app comes to the foreground, and whenever the inbox changes. Call it
+ * after `startStoreMaintenance`, which releases the file reservations of an earlier process.
+ */
+export function startInboxImporter(
+    services: CaptureContext['services'] & Pick<Services, 'appLifecycle'>,
+    store: Store
+): InboxImporter {
+    const context = { services, store };
     const mutex = new Mutex();
     const problemChanges = createEmitter();
     let waitReasons: WaitReason[] = [];
-    let queuedImport: Promise<void> | null = null;
 
     async function runExclusive<Result>(run: () => Promise<Result>): Promise<Result> {
         try {
@@ -44,14 +53,11 @@ export function createInboxImporter(context: CaptureContext): InboxImporter {
         }
     }
 
-    /** Calls made before a queued import starts share that import. */
-    function requestImport(): Promise<void> {
-        queuedImport ??= runExclusive(async () => {
-            queuedImport = null;
-            waitReasons = await importInbox(context);
-        });
-        return queuedImport;
-    }
+    const importTask = createSerialTask('Importing the inbox', (signal) =>
+        runExclusive(async () => {
+            waitReasons = await importInbox(context, signal);
+        })
+    );
 
     async function restoreFailedEntries(): Promise<void> {
         const { files } = services.shareInbox;
@@ -63,8 +69,14 @@ export function createInboxImporter(context: CaptureContext): InboxImporter {
         await store.write((transaction) => deleteStoredProblems(transaction, 'failed'));
     }
 
+    const unsubscribeFromInbox = services.shareInbox.subscribe(importTask.requestRun);
+    const unsubscribeFromLifecycle = services.appLifecycle.subscribe((isForeground) => {
+        if (isForeground) importTask.requestRun();
+    });
+    importTask.requestRun();
+
     return {
-        importInbox: requestImport,
+        importInbox: importTask.requestRun,
         saveShare: (share) => runExclusive(() => saveShare(context, share)),
         async getProblems() {
             const waitingProblems = waitReasons.map((reason) => ({ reason, count: 1 }));
@@ -81,27 +93,13 @@ export function createInboxImporter(context: CaptureContext): InboxImporter {
         },
         async retryFailedEntries() {
             await runExclusive(restoreFailedEntries);
-            await requestImport();
+            await importTask.requestRun();
         },
-    };
-}
-
-/** Imports now, whenever the app comes to the foreground, and whenever the inbox changes. */
-export function watchInbox(
-    importer: InboxImporter,
-    { appLifecycle, shareInbox }: Pick<Services, 'appLifecycle' | 'shareInbox'>
-): Unsubscribe {
-    function startImport(): void {
-        importer.importInbox().catch((error) => console.warn('Cannot list the inbox', error));
-    }
-
-    const unsubscribeFromInbox = shareInbox.subscribe(startImport);
-    const unsubscribeFromLifecycle = appLifecycle.subscribe((isForeground) => {
-        if (isForeground) startImport();
-    });
-    startImport();
-    return () => {
-        unsubscribeFromInbox();
-        unsubscribeFromLifecycle();
+        async stop() {
+            unsubscribeFromInbox();
+            unsubscribeFromLifecycle();
+            await importTask.stop();
+            await mutex.waitForUnlock();
+        },
     };
 }

@@ -10,7 +10,7 @@ export type ShareResult = SavedShare | ShareRefusal;
 /**
  * Saves `share` through the inbox, so that a kill cannot lose it. After a refusal or a rejection
  * nothing is kept, because the caller still holds the input and tells the user. Must not overlap
- * with `importInbox`; see `createInboxImporter`.
+ * with `importInbox`; see `startInboxImporter`.
  */
 export async function saveShare(context: CaptureContext, share: Share): Promise<ShareResult> {
     const { files } = context.services.shareInbox;

@@ -1,0 +1,59 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { type InboxImporter, startInboxImporter } from '@/lib/capture/inbox-importer';
+import { startStoreMaintenance } from '@/lib/maintenance/store-maintenance';
+import { openStore, type Store } from '@/stores/db/store';
+import { UsageError } from './command';
+import { type CliServices, createCliServices } from './services';
+
+const LOCK_TIMEOUT_MS = 10 * 60 * 1000;
+
+export interface Library {
+    services: CliServices;
+    store: Store;
+    inboxImporter: InboxImporter;
+}
+
+/** Opens the library as a launch of the app does, calls `run`, and closes it. No job runs. */
+export async function withLibrary(
+    dataDirectory: string | null,
+    run: (library: Library) => Promise<void>
+): Promise<void> {
+    if (dataDirectory === null) throw new UsageError('This command needs --data-directory');
+    const lock = lockDirectory(dataDirectory);
+    try {
+        await runWithStore(createCliServices(dataDirectory), run);
+    } finally {
+        lock.close();
+    }
+}
+
+async function runWithStore(
+    services: CliServices,
+    run: (library: Library) => Promise<void>
+): Promise<void> {
+    const store = await openStore(services);
+    const maintenance = startStoreMaintenance(services.fileStore, store);
+    const inboxImporter = startInboxImporter(services, store);
+    try {
+        await inboxImporter.importInbox();
+        await maintenance.waitUntilIdle();
+        await run({ services, store, inboxImporter });
+        await maintenance.waitUntilIdle();
+    } finally {
+        await inboxImporter.stop();
+        await maintenance.stop();
+        await store.close();
+    }
+}
+
+/**
+ * The app's logic assumes one process per library, so a second command waits here. The lock is a
+ * transaction on an empty SQLite file, which the system releases when a process is killed.
+ */
+function lockDirectory(directory: string): Sqlite.Database {
+    mkdirSync(directory, { recursive: true });
+    const lock = new Sqlite(join(directory, 'lock'), { timeout: LOCK_TIMEOUT_MS });
+    return lock.exec('BEGIN EXCLUSIVE');
+}

@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { ServicesContext } from '@/hooks/use-services';
 import { StoreContext } from '@/hooks/use-store';
+import { InboxImporterContext } from '@/lib/capture/hooks/use-inbox-importer';
 import type { Runtime } from './runtime';
 
 interface RuntimeProviderProps {
@@ -14,7 +15,11 @@ export function RuntimeProvider({ runtime, children }: RuntimeProviderProps): Re
     return (
         <ServicesContext value={runtime.services}>
             <StoreContext value={runtime.store}>
-                <QueryClientProvider client={runtime.queryClient}>{children}</QueryClientProvider>
+                <QueryClientProvider client={runtime.queryClient}>
+                    <InboxImporterContext value={runtime.inboxImporter}>
+                        {children}
+                    </InboxImporterContext>
+                </QueryClientProvider>
             </StoreContext>
         </ServicesContext>
     );

@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { startQueryCache } from '@/hooks/query-cache';
+import { type InboxImporter, startInboxImporter } from '@/lib/capture/inbox-importer';
 import { type JobRunner, startJobRunner } from '@/lib/jobs/job-runner';
 import { startStoreMaintenance } from '@/lib/maintenance/store-maintenance';
 import type { Services } from '@/services/services';
@@ -11,6 +12,7 @@ export interface Runtime {
     store: Store;
     queryClient: QueryClient;
     jobRunner: JobRunner;
+    inboxImporter: InboxImporter;
     /** Ends all background work and closes the database. */
     stop(): Promise<void>;
 }
@@ -21,13 +23,16 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     const maintenance = startStoreMaintenance(services.fileStore, store);
     const queryCache = startQueryCache(store);
     const jobRunner = startJobRunner(services, store, {});
+    const inboxImporter = startInboxImporter(services, store);
 
     return {
         services,
         store,
         queryClient: queryCache.queryClient,
         jobRunner,
+        inboxImporter,
         async stop() {
+            await inboxImporter.stop();
             await jobRunner.stop();
             await queryCache.stop();
             await maintenance.stop();

@@ -12,7 +12,10 @@ import { saveInboxEntry } from './save-inbox-entry';
  * Imports every entry in the inbox, and returns the reason of each one that has to wait. One
  * entry's failure never stops the others. Calls must not overlap; see `startInboxImporter`.
  */
-export async function importInbox(context: CaptureContext, signal: AbortSignal): Promise<WaitReason[]> {
+export async function importInbox(
+    context: CaptureContext,
+    signal: AbortSignal
+): Promise<WaitReason[]> {
     const waitReasons: WaitReason[] = [];
     for (const entryId of await listEntryIds(context)) {
         if (signal.aborted) break;

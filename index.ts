@@ -1,5 +1,9 @@
 import { registerRootComponent } from 'expo';
 import { createApp } from '@/app/create-app';
+import { runBackgroundWork } from '@/app/run-background-work';
 import { createPlatformServices } from '@/platform';
+import { registerBackgroundTask } from '@/platform/background-task';
 
-registerRootComponent(createApp(createPlatformServices()));
+const services = createPlatformServices();
+registerBackgroundTask(() => runBackgroundWork(services));
+registerRootComponent(createApp(services));

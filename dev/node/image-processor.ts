@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import sharp from 'sharp';
 import type { ImageProcessor } from '@/services/image-processor';
 import { getThumbnailLayout } from '@/utils/thumbnail-layout';
 
@@ -6,8 +7,6 @@ import { getThumbnailLayout } from '@/utils/thumbnail-layout';
 export function createNodeImageProcessor(): ImageProcessor {
     return {
         async createImageThumbnail(sourceUri, bounds) {
-            // Loaded on first use, because most commands and tests process no image.
-            const { default: sharp } = await import('sharp');
             const image = sharp(fileURLToPath(sourceUri), { autoOrient: true, failOn: 'error' });
             const { autoOrient: sourceSize } = await image.metadata();
             const { size } = getThumbnailLayout(sourceSize, bounds);

@@ -7,7 +7,9 @@ export interface BlockContext {
     style: SpanStyle;
     headingLevel: number | null;
     isQuote: boolean;
+    isCaption: boolean;
     isPreformatted: boolean;
+    isInDataCell: boolean;
     /** The innermost list. `nextOrdinal` is null when it is unordered. */
     list: { depth: number; nextOrdinal: number | null } | null;
     /** The innermost list item. Only its first block has the marker. */
@@ -18,10 +20,30 @@ export const ROOT_CONTEXT: BlockContext = {
     style: {},
     headingLevel: null,
     isQuote: false,
+    isCaption: false,
     isPreformatted: false,
+    isInDataCell: false,
     list: null,
     listItem: null,
 };
+
+const MAX_CAPTION_LENGTH = 400;
+const MAX_DATA_CELL_LENGTH = 300;
+const MAX_DATA_CELL_NODE_COUNT = 20;
+/** Deeper indentation leaves no room for text on a phone. */
+const MAX_LIST_DEPTH = 5;
+
+/** A small table cell shares a paragraph with its row. A large one is page layout. */
+export function isDataCell({ name, textLength, index, endIndex }: PageElement): boolean {
+    if (name !== 'td' && name !== 'th') return false;
+    return textLength <= MAX_DATA_CELL_LENGTH && endIndex - index <= MAX_DATA_CELL_NODE_COUNT;
+}
+
+function isCaption({ name, attributes, isBlock, textLength }: PageElement): boolean {
+    if (name === 'figcaption') return true;
+    const isShortBlock = isBlock && textLength <= MAX_CAPTION_LENGTH;
+    return isShortBlock && attributes.class !== undefined && attributes.class.includes('caption');
+}
 
 function addStyle(context: BlockContext, style: SpanStyle): BlockContext {
     return { ...context, style: { ...context.style, ...style } };
@@ -35,7 +57,7 @@ function enterLink(context: BlockContext, link: PageElement, baseUrl: string): B
 }
 
 function enterList(context: BlockContext, list: PageElement): BlockContext {
-    const depth = context.list === null ? 0 : context.list.depth + 1;
+    const depth = context.list === null ? 0 : Math.min(context.list.depth + 1, MAX_LIST_DEPTH);
     const start = Number.parseInt(list.attributes.start ?? '', 10);
     const firstOrdinal = Number.isSafeInteger(start) ? start : 1;
     return { ...context, list: { depth, nextOrdinal: list.name === 'ol' ? firstOrdinal : null } };
@@ -54,18 +76,17 @@ export function enterElement(
     element: PageElement,
     baseUrl: string
 ): BlockContext {
+    if (isCaption(element)) return { ...addStyle(context, { isItalic: true }), isCaption: true };
     switch (element.name) {
         case 'a':
             return enterLink(context, element, baseUrl);
         case 'b':
         case 'strong':
-        case 'th':
         case 'dt':
         case 'summary':
             return addStyle(context, { isBold: true });
         case 'i':
         case 'em':
-        case 'figcaption':
             return addStyle(context, { isItalic: true });
         case 'code':
         case 'kbd':
@@ -83,6 +104,10 @@ export function enterElement(
             return { ...context, isQuote: true };
         case 'pre':
             return { ...context, isPreformatted: true };
+        case 'td':
+            return { ...context, isInDataCell: isDataCell(element) };
+        case 'th':
+            return { ...addStyle(context, { isBold: true }), isInDataCell: isDataCell(element) };
         case 'ul':
         case 'ol':
             return enterList(context, element);

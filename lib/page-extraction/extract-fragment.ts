@@ -6,14 +6,14 @@ import { parseDocument } from './parse-document';
 
 export interface ExtractedContent {
     blocks: ContentBlock[];
-    /** The plain text of `blocks`, with an empty line between two blocks. */
+    /** The plain text for search and summaries, with an empty line between two blocks. */
     text: string;
 }
 
 /** Converts all of `html`, which is already an article body. Links resolve against `url`. */
 export async function extractFragment(html: string, url: string): Promise<ExtractedContent> {
     const document = await parseDocument(html);
-    await measureElements(document);
-    const blocks = await buildBlocks(document, [document.root], url);
+    await measureElements(document.elements);
+    const { blocks } = await buildBlocks(document, [document.root], { baseUrl: url });
     return { blocks, text: await joinBlockTexts(blocks) };
 }

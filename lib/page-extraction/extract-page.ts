@@ -1,12 +1,14 @@
-import { decodeHTML } from 'entities/decode';
 import type { LinkKind } from '@/utils/item-kinds';
-import { joinBlockTexts } from './block-text';
-import { buildBlocks } from './build-blocks';
+import { isBlockedPage } from './detect-blocked-page';
+import { extractContent } from './extract-content';
 import type { ExtractedContent } from './extract-fragment';
-import { measureElements } from './measure-elements';
-import { getAttribute } from './page-document';
+import { findCommunity, findDeveloper } from './find-attribution';
+import { findCoverUrls } from './find-cover-urls';
+import { findKind, isDeclaredArticle, isLikelyThread } from './find-kind';
+import { findSiteName } from './find-site-name';
+import { findTitle } from './find-title';
 import { parseDocument } from './parse-document';
-import { collapseWhitespace } from './text';
+import { readDeclarations } from './read-declarations';
 import { resolveHttpUrl } from './urls';
 
 export interface ExtractedPage extends ExtractedContent {
@@ -15,7 +17,7 @@ export interface ExtractedPage extends ExtractedContent {
     siteName: string | null;
     /** Absolute http or https URLs, best first. For a post, only its own images. */
     coverUrls: string[];
-    /** What the page's markup declares. The URL may say more. */
+    /** What the URL shows (`getLinkKind`), or else what the markup declares. */
     kind: LinkKind;
     /** The developer of an app. */
     developer: string | null;
@@ -32,27 +34,28 @@ export interface ExtractedPage extends ExtractedContent {
 /** Reads the metadata and main content of `html`. `url` is the page's URL after redirects. */
 export async function extractPage(html: string, url: string): Promise<ExtractedPage> {
     const document = await parseDocument(html);
-    await measureElements(document);
-    const getMetaContent = (property: string): string => {
-        const meta = document.elements.find(({ attributes }) => attributes.property === property);
-        return meta ? getAttribute(meta, 'content') : '';
-    };
-    const blocks = await buildBlocks(document, [document.root], url);
-    const coverUrl = resolveHttpUrl(getMetaContent('og:image'), url);
+    const declarations = await readDeclarations(document, url);
+    const { baseUrl, links } = declarations;
+    const siteName = findSiteName(declarations, url);
+    const title = findTitle(declarations, siteName, url);
+    const kind = findKind(declarations, title.text, url);
+    const content = await extractContent(document, {
+        baseUrl,
+        title,
+        isLikelyThread: isLikelyThread(declarations, kind, url),
+        isDeclaredArticle: isDeclaredArticle(declarations),
+    });
     return {
-        title:
-            getMetaContent('og:title') ||
-            collapseWhitespace(decodeHTML(document.titleSource)) ||
-            null,
-        siteName: getMetaContent('og:site_name') || null,
-        coverUrls: coverUrl === null ? [] : [coverUrl],
-        kind: 'web',
-        developer: null,
-        community: null,
-        oembedUrl: null,
-        isBlocked: false,
-        isExtendable: false,
-        blocks,
-        text: await joinBlockTexts(blocks),
+        title: title.text,
+        siteName,
+        coverUrls: await findCoverUrls(document, declarations, kind, content),
+        kind,
+        developer: kind === 'app' ? findDeveloper(document, declarations, title) : null,
+        community: kind === 'post' ? findCommunity(document, declarations, title, url) : null,
+        oembedUrl: resolveHttpUrl(links.get('application/json+oembed') ?? '', baseUrl),
+        isBlocked: isBlockedPage(declarations, content.text, url),
+        isExtendable: content.layout !== 'article' || kind === 'post',
+        blocks: content.blocks,
+        text: content.text,
     };
 }

@@ -1,25 +1,34 @@
 import { forEachSliced } from './for-each-sliced';
-import type { PageDocument } from './page-document';
+import type { PageElement } from './page-document';
 
 /** A block's unlinked text counts as prose beyond this length, which labels rarely reach. */
 const LABEL_LENGTH = 30;
 
-/** Updates `textLength`, `linkLength` and `proseLength`, leaving out excluded elements. */
-export async function measureElements({ elements }: PageDocument): Promise<void> {
+/**
+ * Updates `textLength`, `linkLength` and `proseLength` of `elements`, which are in document order.
+ * Returns those that are neither excluded nor inside an excluded element.
+ */
+export async function measureElements(elements: PageElement[]): Promise<PageElement[]> {
+    const remainingElements: PageElement[] = [];
     await forEachSliced(elements, (element) => {
-        if (element.parent?.isExcluded) element.isExcluded = true;
-        const textLength = element.isExcluded ? 0 : element.ownTextLength;
-        const linkLength = element.isExcluded ? 0 : element.ownLinkLength;
-        element.textLength = textLength;
-        element.linkLength = linkLength;
-        element.proseLength = Math.max(0, textLength - linkLength - LABEL_LENGTH);
+        if (element.isExcluded || element.parent?.isExcluded) {
+            element.isExcluded = true;
+            return;
+        }
+        const { ownTextLength, ownLinkLength } = element;
+        const proseLength = ownTextLength - ownLinkLength - LABEL_LENGTH;
+        element.textLength = ownTextLength;
+        element.linkLength = ownLinkLength;
+        element.proseLength = proseLength > 0 ? proseLength : 0;
+        remainingElements.push(element);
     });
     // In reverse document order, an element is complete before it is added to its parent.
-    await forEachSliced(elements.slice().reverse(), (element) => {
+    await forEachSliced(remainingElements.slice().reverse(), (element) => {
         const { parent } = element;
-        if (parent === null) return;
+        if (parent === null || element.textLength === 0) return;
         parent.textLength += element.textLength;
         parent.linkLength += element.linkLength;
         parent.proseLength += element.proseLength;
     });
+    return remainingElements;
 }

@@ -1,5 +1,7 @@
 import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
-import { collapseWhitespace } from './text';
+import { collapseWhitespace, createWordSet } from './text';
+
+export const HEADING_TAGS = createWordSet('h1 h2 h3 h4 h5 h6');
 
 export interface PageElement {
     type: 'element';
@@ -56,7 +58,7 @@ export function getLabelText({ nodes }: PageDocument, element: PageElement): str
     const endIndex = Math.min(element.endIndex, element.index + MAX_LABEL_NODE_COUNT);
     let source = '';
     for (const node of nodes.slice(element.index, endIndex)) {
-        if (node.type === 'text') source += node.source.trimStart() ? node.source : ' ';
+        if (node.type === 'text') source += node.source;
         else if (node.isBlock || node.name === 'br') source += ' ';
     }
     return collapseWhitespace(decodeHTML(source.slice(0, MAX_LABEL_LENGTH)));

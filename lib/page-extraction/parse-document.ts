@@ -1,9 +1,11 @@
 import { type Handler, Parser } from 'htmlparser2';
 import { yieldWhenDue } from '@/utils/time-slicing';
-import type { PageDocument, PageElement } from './page-document';
+import { forEachSliced } from './for-each-sliced';
+import { HEADING_TAGS, type PageDocument, type PageElement } from './page-document';
 import { createWordSet, estimateTextLength } from './text';
 
 const CHUNK_LENGTH = 4096;
+const OPEN_END_INDEX = -1;
 const MAX_REFERENCE_LENGTH = 40;
 
 const INLINE_TAGS = createWordSet(`
@@ -28,7 +30,7 @@ function createElement(
         parent,
         isBlock: !INLINE_TAGS.has(name),
         index,
-        endIndex: index + 1,
+        endIndex: OPEN_END_INDEX,
         ownTextLength: 0,
         ownLinkLength: 0,
         textLength: 0,
@@ -36,6 +38,12 @@ function createElement(
         proseLength: 0,
         isExcluded: false,
     };
+}
+
+/** A heading that links to itself is not navigation. */
+function isLink({ name, attributes, parent }: PageElement): boolean {
+    if (name !== 'a' || attributes.href === undefined) return false;
+    return !(attributes.href.startsWith('#') && HEADING_TAGS.has(parent?.name ?? ''));
 }
 
 class DocumentBuilder implements Partial<Handler> {
@@ -66,7 +74,7 @@ class DocumentBuilder implements Partial<Handler> {
             nodes.push(this.current);
             elements.push(this.current);
             if (this.current.isBlock) this.openBlocks.push(this.current);
-            if (name === 'a' && attributes.href !== undefined) this.linkDepth += 1;
+            if (isLink(this.current)) this.linkDepth += 1;
         }
     }
 
@@ -90,16 +98,19 @@ class DocumentBuilder implements Partial<Handler> {
             return;
         }
         const element = this.current;
-        // The parser also closes a start tag that the end of the input cut off.
-        if (element.name !== name || element.parent === null) return;
+        if (element.parent === null) return;
         element.endIndex = this.document.nodes.length;
         if (element.isBlock) this.openBlocks.pop();
-        if (name === 'a' && element.attributes.href !== undefined) this.linkDepth -= 1;
+        if (isLink(element)) this.linkDepth -= 1;
         this.current = element.parent;
     }
 
-    onend(): void {
-        this.document.root.endIndex = this.document.nodes.length;
+    /** Replaces `Parser.end`, which closes any number of open elements without yielding. */
+    async closeOpenElements(): Promise<void> {
+        const { elements, nodes } = this.document;
+        await forEachSliced(elements, (element) => {
+            if (element.endIndex === OPEN_END_INDEX) element.endIndex = nodes.length;
+        });
     }
 
     private storeCapturedSource(name: string, source: string): void {
@@ -118,14 +129,19 @@ function findChunkEnd(html: string, startIndex: number): number {
 
 export async function parseDocument(html: string): Promise<PageDocument> {
     const builder = new DocumentBuilder();
-    // Most text is discarded, so character references are decoded later, in the text that is kept.
-    const parser = new Parser(builder, { decodeEntities: false, detachStrings: false });
+    const parser = new Parser(builder, {
+        // Most text is discarded, so character references are decoded later, in the kept text.
+        decodeEntities: false,
+        detachStrings: false,
+        // Otherwise an XHTML page's `<script/>` or `<iframe/>` contains the rest of the page.
+        recognizeSelfClosing: true,
+    });
     for (let startIndex = 0; startIndex < html.length;) {
         const endIndex = findChunkEnd(html, startIndex);
         parser.write(html.slice(startIndex, endIndex));
         startIndex = endIndex;
         await yieldWhenDue();
     }
-    parser.end();
+    await builder.closeOpenElements();
     return builder.document;
 }

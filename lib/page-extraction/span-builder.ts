@@ -10,10 +10,14 @@ export class SpanBuilder {
     /** Written before the next text, so that a block neither starts nor ends with it. */
     private pendingSeparator = '';
 
+    /** The length of the collected text. */
+    length = 0;
+
     appendText(text: string, style: SpanStyle): void {
-        const words = collapseWhitespace(text);
-        if (!text.startsWith(words.charAt(0)) || words === '') this.pendingSeparator ||= ' ';
-        if (words === '') return;
+        const trimmedText = text.trim();
+        if (text.charAt(0) !== trimmedText.charAt(0)) this.appendSpace();
+        if (trimmedText === '') return;
+        const words = collapseWhitespace(trimmedText);
         const lastSpan = this.spans[this.spans.length - 1];
         if (lastSpan === undefined) {
             this.spans.push({ text: words, ...style });
@@ -26,8 +30,13 @@ export class SpanBuilder {
             lastSpan.text += this.pendingSeparator;
             this.spans.push({ text: words, ...style });
         }
+        this.length += words.length;
         this.lastStyle = style;
         this.pendingSeparator = text.endsWith(words.charAt(words.length - 1)) ? '' : ' ';
+    }
+
+    appendSpace(): void {
+        this.pendingSeparator ||= ' ';
     }
 
     setSeparator(separator: string): void {
@@ -42,10 +51,7 @@ export class SpanBuilder {
     takeSpans(): TextSpan[] {
         const { spans } = this;
         this.spans = [];
+        this.length = 0;
         return spans;
-    }
-
-    isEmpty(): boolean {
-        return this.spans.length === 0;
     }
 }

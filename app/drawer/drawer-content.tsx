@@ -51,6 +51,7 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
 
     return (
         <View
+            role="navigation"
             aria-hidden={!isVisible}
             className="flex-1"
             style={{

@@ -60,6 +60,8 @@ function PushStackNavigator(props: PushStackProps): ReactElement {
                         contentStyle={{ backgroundColor: background }}
                         headerConfig={{ hidden: true }}
                         stackAnimation={isMotionReduced ? 'none' : 'default'}
+                        // iOS 26 swipes back from anywhere by default, which competes with pagers.
+                        fullScreenSwipeEnabled={false}
                         // Android's back button goes through React Navigation, so sheets get it first.
                         nativeBackButtonDismissalEnabled={false}
                         onDismissed={({ nativeEvent }) =>

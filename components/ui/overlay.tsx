@@ -56,6 +56,7 @@ export function Overlay({ isOpen, onClose, children }: OverlayProps): ReactEleme
         <Portal>
             <View
                 key={overlayId}
+                testID="overlay"
                 aria-hidden={openOverlayIds.at(-1) !== overlayId}
                 onAccessibilityEscape={onClose}
                 collapsable={false}

@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useIsWideWindow, useScreenMargin } from '@/hooks/use-window-size';
+import { mergeClasses } from '@/theme/merge-classes';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { IconButton, type IconButtonProps } from './icon-button';
 import { Text } from './text';
@@ -47,6 +48,8 @@ interface ScreenHeaderProps {
     title?: string;
     /** `drawer` for a screen of the drawer, `back` for a pushed screen. */
     variant?: 'drawer' | 'back';
+    /** Aligns the header with a `ScreenScrollView` in a wide window. */
+    hasReadableWidth?: boolean;
     /** Controls at the end of the row. */
     children?: ReactNode;
 }
@@ -54,11 +57,18 @@ interface ScreenHeaderProps {
 export function ScreenHeader({
     title,
     variant = 'drawer',
+    hasReadableWidth = false,
     children,
 }: ScreenHeaderProps): ReactElement {
     const paddingHorizontal = useScreenMargin();
     return (
-        <View className="min-h-[60px] flex-row items-center py-2" style={{ paddingHorizontal }}>
+        <View
+            className={mergeClasses(
+                'min-h-[60px] flex-row items-center py-2',
+                hasReadableWidth && 'w-full max-w-readable self-center'
+            )}
+            style={{ paddingHorizontal }}
+        >
             {variant === 'drawer' ? <DrawerButton /> : <BackButton className="-ms-1 me-2" />}
             <View className="flex-1 pe-2">
                 {title ? (

@@ -25,7 +25,7 @@ export function PrivacyScreen(): ReactElement {
     const { t } = useTranslation('settings');
     return (
         <Screen>
-            <ScreenHeader variant="back" title={t('privacy.title')} />
+            <ScreenHeader hasReadableWidth variant="back" title={t('privacy.title')} />
             <ScreenScrollView className="gap-6 pt-2">
                 <Text variant="reader" className="leading-7">
                     {t('privacy.introduction')}

@@ -12,7 +12,7 @@ export function SettingsScreen(): ReactElement {
     const { device } = useServices();
     return (
         <Screen className="bg-grouped-background">
-            <ScreenHeader title={t('common:screens.settings')} />
+            <ScreenHeader hasReadableWidth title={t('common:screens.settings')} />
             <ScreenScrollView className="pt-1">
                 <OrganizingSection />
                 <LibrarySection />

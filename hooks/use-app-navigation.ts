@@ -30,8 +30,8 @@ export type DrawerRoutes = {
 
 export type StackRoutes = {
     Drawer: NavigatorScreenParams<DrawerRoutes> | undefined;
-    /** `list` selects the items that a swipe moves between. */
-    ItemDetail: { itemId: string; list?: ItemFilter };
+    /** `filter` selects the items that a swipe moves between. */
+    ItemDetail: { itemId: string; filter?: ItemFilter };
     Reader: { itemId: string };
     Privacy: undefined;
     Import: undefined;

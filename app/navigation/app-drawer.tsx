@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DrawerContent } from '@/app/drawer/drawer-content';
 import type { DrawerRoutes } from '@/hooks/use-app-navigation';
+import { useThemeColors } from '@/hooks/use-theme-colors';
 import { useIsWideWindow } from '@/hooks/use-window-size';
 import { LibraryScreen } from '@/lib/library/screens/library-screen';
 import { SettingsScreen } from '@/lib/settings/screens/settings-screen';
@@ -10,11 +11,9 @@ import { DRAWER_WIDTH, SIDEBAR_WIDTH } from '@/theme/layout';
 
 const Drawer = createDrawerNavigator<DrawerRoutes>();
 
-const DRAWER_STYLE = { width: DRAWER_WIDTH, borderTopRightRadius: 0, borderBottomRightRadius: 0 };
-const SIDEBAR_STYLE = { width: SIDEBAR_WIDTH };
-
 export function AppDrawer(): ReactElement {
     const { t } = useTranslation();
+    const colors = useThemeColors();
     const isWideWindow = useIsWideWindow();
     return (
         <Drawer.Navigator
@@ -22,7 +21,14 @@ export function AppDrawer(): ReactElement {
             screenOptions={{
                 headerShown: false,
                 drawerType: isWideWindow ? 'permanent' : 'front',
-                drawerStyle: isWideWindow ? SIDEBAR_STYLE : DRAWER_STYLE,
+                drawerStyle: {
+                    width: isWideWindow ? SIDEBAR_WIDTH : DRAWER_WIDTH,
+                    // In dark mode the scrim alone does not set the drawer off from the screen.
+                    borderEndWidth: 1,
+                    borderEndColor: colors.border,
+                    borderTopRightRadius: 0,
+                    borderBottomRightRadius: 0,
+                },
                 overlayAccessibilityLabel: t('actions.closeMenu'),
             }}
         >

@@ -3,7 +3,7 @@ import { NavigationContext, NavigationRouteContext } from '@react-navigation/nat
 import { atom, useAtom, useAtomValue } from 'jotai';
 import { vars } from 'nativewind';
 import { type ReactElement, type ReactNode, use, useEffect, useId } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useThemeColors } from '@/hooks/use-theme-colors';
 import { toRgbChannels } from '@/theme/colors';
@@ -48,6 +48,8 @@ export function Overlay({ isOpen, onClose, children }: OverlayProps): ReactEleme
         if (!isOpen) {
             return;
         }
+        // A keyboard that belongs to an input behind the overlay would cover the overlay.
+        Keyboard.dismiss();
         setOpenOverlayIds((ids) => [...ids, overlayId]);
         return () => setOpenOverlayIds((ids) => ids.filter((id) => id !== overlayId));
     }, [isOpen, overlayId, setOpenOverlayIds]);

@@ -26,3 +26,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 jest.mock('react-native-drawer-layout', () => ({
     Drawer: require('./instant-drawer').InstantDrawer,
 }));
+
+// Reanimated releases an unmounted view in the next frame, which has to run before Jest's teardown.
+afterAll(() => new Promise((resolve) => requestAnimationFrame(resolve)));

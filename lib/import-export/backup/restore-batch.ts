@@ -2,6 +2,7 @@ import partition from 'lodash/partition';
 import { getItemLabel, type ImportReport } from '@/lib/import-export/import/import-plan';
 import { ImportError } from '@/lib/import-export/import-error';
 import type { RowIssue } from '@/lib/import-export/import-record';
+import { deleteReservedFiles } from '@/lib/import-export/reserved-files';
 import type { TransferContext } from '@/lib/import-export/transfer-context';
 import { backdateItems } from '@/stores/db/import-queries';
 import { insertItems } from '@/stores/db/insert-items';
@@ -11,7 +12,6 @@ import { setSummaryContent } from '@/stores/db/summaries';
 import type { Transaction } from '@/stores/db/transaction';
 import { claimFiles, releaseFiles, reserveFiles } from '@/stores/db/unreferenced-files';
 import { writeChunks } from '@/utils/file-chunks';
-import { logError } from '@/utils/log-error';
 import { getItemFilePaths } from './backup-format';
 import {
     createRestoredItem,
@@ -78,16 +78,6 @@ async function commitRows(
     };
 }
 
-/** Deletes before it writes to the database, because the disk may be full. */
-async function discardFiles({ services, store }: TransferContext, paths: string[]): Promise<void> {
-    try {
-        for (const path of paths) await services.fileStore.deletePath(path);
-        await store.write((transaction) => claimFiles(transaction, paths));
-    } catch (error) {
-        logError('Discarding restored files, which stay reserved until the next launch', error);
-    }
-}
-
 /** Restores `rows` with their files, or nothing of them. A kill leaves only reserved files. */
 export async function restoreBatch(
     context: TransferContext,
@@ -112,7 +102,7 @@ export async function restoreBatch(
         });
         return { ...counts, incompleteRows };
     } catch (error) {
-        await discardFiles(context, paths);
+        await deleteReservedFiles(context, paths);
         throw error;
     }
 }

@@ -6,7 +6,8 @@ import type { SourceRow } from '@/lib/import-export/import-record';
 import { yieldWhenDue } from '@/utils/time-slicing';
 
 /** How to read a date such as 01/02/2024. */
-export type DateOrder = 'dayFirst' | 'monthFirst';
+export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** A time outside this range is a misread number, such as a spreadsheet's day count. */
 const EARLIEST_TIME = Date.UTC(1980, 0, 1);

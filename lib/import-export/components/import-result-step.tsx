@@ -1,0 +1,130 @@
+import { FlashList } from '@shopify/flash-list';
+import Check from 'lucide-react-native/icons/check';
+import Pause from 'lucide-react-native/icons/pause';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/text';
+import { useOpenLibrary } from '@/hooks/use-app-navigation';
+import { useScreenMargin } from '@/hooks/use-window-size';
+import { useChooseFile } from '@/lib/import-export/hooks/use-choose-file';
+import { getOutcome, type ImportStep } from '@/lib/import-export/import/import-state';
+import type { RowIssue } from '@/lib/import-export/import-record';
+import { mergeClasses } from '@/theme/merge-classes';
+import { CountSection } from './count-section';
+import { StepHeading } from './step-heading';
+import { StepActions } from './step-layout';
+
+interface IssueRowProps {
+    issue: RowIssue;
+    section: 'skippedRows' | 'incompleteRows';
+    isFirst: boolean;
+    isLast: boolean;
+}
+
+/** A row of a grouped section. There can be thousands, so each draws its own part of the card. */
+function IssueRow({ issue, section, isFirst, isLast }: IssueRowProps): ReactElement {
+    const { t } = useTranslation('importExport', { keyPrefix: 'import.result' });
+    const { rowNumber, fileName, value } = issue;
+    const reason = t(`reasons.${issue.reason}`, { value });
+    return (
+        <View
+            className={mergeClasses('w-full max-w-readable gap-1.5 self-center', isLast && 'pb-5')}
+            style={{ paddingHorizontal: useScreenMargin() }}
+        >
+            {isFirst && (
+                <Text
+                    role="heading"
+                    variant="footnote"
+                    color="muted"
+                    className="px-3.5 font-medium"
+                >
+                    {t(section)}
+                </Text>
+            )}
+            <View
+                accessible
+                className={mergeClasses(
+                    'bg-card ps-3.5',
+                    isFirst && 'rounded-t-card',
+                    isLast && 'rounded-b-card'
+                )}
+            >
+                <View
+                    className={mergeClasses(
+                        'gap-0.5 border-border py-2.5 pe-3.5',
+                        !isFirst && 'border-t'
+                    )}
+                >
+                    <Text variant="cardTitle" numberOfLines={2}>
+                        {issue.label || t('untitled')}
+                    </Text>
+                    <Text variant="footnote" color="muted">
+                        {t(fileName ? 'rowInFile' : 'row', { rowNumber, fileName, reason })}
+                    </Text>
+                </View>
+            </View>
+        </View>
+    );
+}
+
+function ResultSummary(state: ImportStep<'finished'>): ReactElement {
+    const { t } = useTranslation('importExport', { keyPrefix: 'import' });
+    const { addedCount, alreadySavedCount, updatedCount, skippedRows } = state.report;
+    const outcome = getOutcome(state);
+    return (
+        <View
+            className="w-full max-w-readable self-center"
+            style={{ paddingHorizontal: useScreenMargin() }}
+        >
+            <StepHeading
+                icon={state.isCancelled ? Pause : Check}
+                tone={addedCount > 0 && !state.isCancelled ? 'success' : 'neutral'}
+                title={t(`result.${outcome}.title`)}
+                message={t(`result.${outcome}.message`)}
+            />
+            <CountSection
+                rows={[
+                    { title: t('counts.added'), count: addedCount },
+                    { title: t('counts.alreadySaved'), count: alreadySavedCount - updatedCount },
+                    { title: t('counts.updated'), count: updatedCount },
+                    { title: t('counts.skipped'), count: skippedRows.length },
+                ]}
+            />
+        </View>
+    );
+}
+
+export function ImportResultStep(state: ImportStep<'finished'>): ReactElement {
+    const { t } = useTranslation('importExport');
+    const openLibrary = useOpenLibrary();
+    const chooseFile = useChooseFile();
+    const { report } = state;
+    const rows = useMemo(
+        () =>
+            (['incompleteRows', 'skippedRows'] as const).flatMap((section) =>
+                report[section].map((issue, index, issues) => ({
+                    issue,
+                    section,
+                    isFirst: index === 0,
+                    isLast: index === issues.length - 1,
+                }))
+            ),
+        [report]
+    );
+    return (
+        <>
+            <FlashList
+                data={rows}
+                ListHeaderComponent={<ResultSummary {...state} />}
+                renderItem={({ item }) => <IssueRow {...item} />}
+            />
+            <StepActions
+                actions={[
+                    { label: t('goToLibrary'), onPress: () => openLibrary() },
+                    { label: t('import.chooseAnotherFile'), onPress: chooseFile },
+                ]}
+            />
+        </>
+    );
+}

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ServicesContext } from '@/hooks/use-services';
 import { StoreContext } from '@/hooks/use-store';
 import { InboxImporterContext } from '@/lib/capture/hooks/use-inbox-importer';
+import { TransfersContext } from '@/lib/import-export/hooks/use-transfers';
 import type { Runtime } from './runtime';
 
 interface RuntimeProviderProps {
@@ -17,7 +18,7 @@ export function RuntimeProvider({ runtime, children }: RuntimeProviderProps): Re
             <StoreContext value={runtime.store}>
                 <QueryClientProvider client={runtime.queryClient}>
                     <InboxImporterContext value={runtime.inboxImporter}>
-                        {children}
+                        <TransfersContext value={runtime.transfers}>{children}</TransfersContext>
                     </InboxImporterContext>
                 </QueryClientProvider>
             </StoreContext>

@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { startQueryCache } from '@/hooks/query-cache';
 import { type InboxImporter, startInboxImporter } from '@/lib/capture/inbox-importer';
+import { createTransfers, type Transfers } from '@/lib/import-export/transfers';
 import { type JobRunner, startJobRunner } from '@/lib/jobs/job-runner';
 import { startStoreMaintenance } from '@/lib/maintenance/store-maintenance';
 import type { Services } from '@/services/services';
@@ -13,6 +14,7 @@ export interface Runtime {
     queryClient: QueryClient;
     jobRunner: JobRunner;
     inboxImporter: InboxImporter;
+    transfers: Transfers;
     /** Ends all background work and closes the database. */
     stop(): Promise<void>;
 }
@@ -24,6 +26,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     const queryCache = startQueryCache(store);
     const jobRunner = startJobRunner(services, store, {});
     const inboxImporter = startInboxImporter(services, store);
+    const transfers = createTransfers({ services, store });
 
     return {
         services,
@@ -31,7 +34,9 @@ export async function startRuntime(services: Services): Promise<Runtime> {
         queryClient: queryCache.queryClient,
         jobRunner,
         inboxImporter,
+        transfers,
         async stop() {
+            await transfers.stop();
             await inboxImporter.stop();
             await jobRunner.stop();
             await queryCache.stop();

@@ -22,7 +22,7 @@ type ExportStep<Step extends ExportState['step']> = Extract<ExportState, { step:
 const MIME_TYPES = { zip: 'application/zip', html: 'text/html', csv: 'text/csv' };
 
 export function ExportChooseStep(): ReactElement {
-    const { t } = useTranslation('importExport', { keyPrefix: 'export' });
+    const { t } = useTranslation('import-export', { keyPrefix: 'export' });
     const { startExport } = useTransfers().exportController;
     const counts = useLibraryCounts();
     const isEmpty = counts !== undefined && Object.values(counts).every((count) => count === 0);
@@ -50,7 +50,7 @@ export function ExportChooseStep(): ReactElement {
 }
 
 export function ExportProgressStep({ percentage }: ExportStep<'exporting'>): ReactElement {
-    const { t } = useTranslation('importExport', { keyPrefix: 'export.progress' });
+    const { t } = useTranslation('import-export', { keyPrefix: 'export.progress' });
     const { cancelExport } = useTransfers().exportController;
     return (
         <ProgressStep
@@ -66,7 +66,7 @@ export function ExportProgressStep({ percentage }: ExportStep<'exporting'>): Rea
 
 export function ExportReadyStep(state: ExportStep<'ready'>): ReactElement {
     const { format, path, fileName, itemCount, missingFileCount } = state;
-    const { t } = useTranslation(['importExport', 'common']);
+    const { t } = useTranslation(['import-export', 'common']);
     const { externalApps, fileStore } = useServices();
     const { cancelExport } = useTransfers().exportController;
     const runAction = useAction();
@@ -110,7 +110,7 @@ export function ExportReadyStep(state: ExportStep<'ready'>): ReactElement {
 }
 
 export function ExportFailureStep({ format, failure }: ExportStep<'failed'>): ReactElement {
-    const { t } = useTranslation(['importExport', 'common']);
+    const { t } = useTranslation(['import-export', 'common']);
     const { startExport, cancelExport } = useTransfers().exportController;
     return (
         <StepLayout

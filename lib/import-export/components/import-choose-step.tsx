@@ -16,7 +16,7 @@ const SOURCE_GROUPS = [
 ] as const;
 
 export function ImportChooseStep(): ReactElement {
-    const { t } = useTranslation('importExport', { keyPrefix: 'import.choose' });
+    const { t } = useTranslation('import-export', { keyPrefix: 'import.choose' });
     const chooseFile = useChooseFile();
     return (
         <StepLayout actions={[{ label: t('action'), onPress: chooseFile }]}>

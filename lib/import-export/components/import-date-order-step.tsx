@@ -13,7 +13,7 @@ export function ImportDateOrderStep({
     rowNumber,
     value = '',
 }: ImportStep<'dateOrder'>): ReactElement {
-    const { t } = useTranslation(['importExport', 'common']);
+    const { t } = useTranslation(['import-export', 'common']);
     const { formatDate } = useFormatters();
     const { cancelImport, chooseDateOrder } = useTransfers().importController;
     return (

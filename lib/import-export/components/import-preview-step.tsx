@@ -31,7 +31,7 @@ const APP_NAMES = {
 };
 
 function usePreviewTitle({ source, itemCount: count, hasOnlyLinks }: ImportPreview): string {
-    const { t } = useTranslation('importExport', { keyPrefix: 'import.preview' });
+    const { t } = useTranslation('import-export', { keyPrefix: 'import.preview' });
     if (source === 'backup') return t('itemsInBackup', { count });
     if (source === 'browser' || source === 'csv' || source === 'urlList') {
         return t('linksInFile', { count });
@@ -59,7 +59,7 @@ function SampleRow({ label, url, savedAt }: SampleItem): ReactElement {
 }
 
 export function ImportPreviewStep({ fileName, preview }: ImportStep<'preview'>): ReactElement {
-    const { t } = useTranslation('importExport', { keyPrefix: 'import' });
+    const { t } = useTranslation('import-export', { keyPrefix: 'import' });
     const { startImport } = useTransfers().importController;
     const runAction = useAction();
     const chooseFile = useChooseFile();

@@ -24,7 +24,7 @@ interface IssueRowProps {
 
 /** A row of a grouped section. There can be thousands, so each draws its own part of the card. */
 function IssueRow({ issue, section, isFirst, isLast }: IssueRowProps): ReactElement {
-    const { t } = useTranslation('importExport', { keyPrefix: 'import.result' });
+    const { t } = useTranslation('import-export', { keyPrefix: 'import.result' });
     const { rowNumber, fileName, value } = issue;
     const reason = t(`reasons.${issue.reason}`, { value });
     return (
@@ -69,7 +69,7 @@ function IssueRow({ issue, section, isFirst, isLast }: IssueRowProps): ReactElem
 }
 
 function ResultSummary(state: ImportStep<'finished'>): ReactElement {
-    const { t } = useTranslation('importExport', { keyPrefix: 'import' });
+    const { t } = useTranslation('import-export', { keyPrefix: 'import' });
     const { addedCount, alreadySavedCount, updatedCount, skippedRows } = state.report;
     const outcome = getOutcome(state);
     return (
@@ -96,7 +96,7 @@ function ResultSummary(state: ImportStep<'finished'>): ReactElement {
 }
 
 export function ImportResultStep(state: ImportStep<'finished'>): ReactElement {
-    const { t } = useTranslation('importExport');
+    const { t } = useTranslation('import-export');
     const openLibrary = useOpenLibrary();
     const chooseFile = useChooseFile();
     const { report } = state;

@@ -14,7 +14,7 @@ import { StepLayout } from './step-layout';
 const LIMIT_MEGABYTES = LIMITS.importByteCount / 2 ** 20;
 
 export function ImportReadingStep({ fileName }: ImportStep<'reading'>): ReactElement {
-    const { t } = useTranslation(['importExport', 'common']);
+    const { t } = useTranslation(['import-export', 'common']);
     const { cancelImport } = useTransfers().importController;
     return (
         <StepLayout
@@ -29,7 +29,7 @@ export function ImportReadingStep({ fileName }: ImportStep<'reading'>): ReactEle
 }
 
 export function ImportProgressStep({ preview, report }: ImportStep<'importing'>): ReactElement {
-    const { t } = useTranslation('importExport', { keyPrefix: 'import.progress' });
+    const { t } = useTranslation('import-export', { keyPrefix: 'import.progress' });
     const { cancelImport } = useTransfers().importController;
     const { itemCount } = preview;
     const processedCount = getProcessedCount(report);
@@ -46,7 +46,7 @@ export function ImportProgressStep({ preview, report }: ImportStep<'importing'>)
 }
 
 export function ImportFailureStep({ failure, addedCount }: ImportStep<'failed'>): ReactElement {
-    const { t } = useTranslation('importExport', { keyPrefix: 'import' });
+    const { t } = useTranslation('import-export', { keyPrefix: 'import' });
     const chooseFile = useChooseFile();
     return (
         <StepLayout isCentered actions={[{ label: t('choose.action'), onPress: chooseFile }]}>

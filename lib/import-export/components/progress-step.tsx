@@ -24,7 +24,7 @@ export function ProgressStep({
     onCancel,
     ...heading
 }: ProgressStepProps): ReactElement {
-    const { t } = useTranslation(['importExport', 'common']);
+    const { t } = useTranslation(['import-export', 'common']);
     const openLibrary = useOpenLibrary();
     return (
         <StepLayout

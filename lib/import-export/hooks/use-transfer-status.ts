@@ -18,7 +18,7 @@ export interface TransferStatus {
 }
 
 function useImportStatus(): TransferStatus | null {
-    const { t } = useTranslation('importExport');
+    const { t } = useTranslation('import-export');
     const state = useImportState();
     const ended = { route: 'Import', subtitle: t('showDetails') } as const;
     if (state.step === 'failed') {
@@ -45,7 +45,7 @@ function useImportStatus(): TransferStatus | null {
 }
 
 function useExportStatus(): TransferStatus | null {
-    const { t } = useTranslation('importExport');
+    const { t } = useTranslation('import-export');
     const state = useExportState();
     const ended = { route: 'Export', subtitle: t('showDetails') } as const;
     if (state.step === 'failed') {

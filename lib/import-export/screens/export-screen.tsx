@@ -25,7 +25,7 @@ function CurrentStep(): ReactElement {
 }
 
 export function ExportScreen(): ReactElement {
-    const { t } = useTranslation('importExport');
+    const { t } = useTranslation('import-export');
     const { getState, cancelExport } = useTransfers().exportController;
 
     // Leaving the screen dismisses every step but a running export.
@@ -38,7 +38,7 @@ export function ExportScreen(): ReactElement {
 
     return (
         <Screen className="bg-grouped-background">
-            <ScreenHeader variant="back" title={t('export.title')} />
+            <ScreenHeader hasReadableWidth variant="back" title={t('export.title')} />
             <CurrentStep />
         </Screen>
     );

@@ -34,7 +34,7 @@ function CurrentStep(): ReactElement {
 }
 
 export function ImportScreen(): ReactElement {
-    const { t } = useTranslation('importExport');
+    const { t } = useTranslation('import-export');
     const { getState, cancelImport } = useTransfers().importController;
 
     // Leaving the screen dismisses every step but a running import.
@@ -47,7 +47,7 @@ export function ImportScreen(): ReactElement {
 
     return (
         <Screen className="bg-grouped-background">
-            <ScreenHeader variant="back" title={t('import.title')} />
+            <ScreenHeader hasReadableWidth variant="back" title={t('import.title')} />
             <CurrentStep />
         </Screen>
     );

@@ -1,3 +1,4 @@
+import { getRuntime } from '@/app/get-runtime';
 import { type Share, writeInboxEntry } from '@/lib/capture/write-inbox-entry';
 import { billingSetting } from './browser/billing';
 import type { BrowserServices } from './browser/browser-services';
@@ -12,6 +13,8 @@ import { frameSetting } from './panel/frame-layout';
 export function createPreviewControls(services: BrowserServices) {
     return {
         services,
+        /** Gives tests the store, for states that the UI cannot reach quickly. */
+        getRuntime: () => getRuntime(services),
         /** Keyed by URL parameter. */
         settings: {
             billing: billingSetting,

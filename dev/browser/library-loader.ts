@@ -1,5 +1,13 @@
 import { z } from 'zod';
+import type { RenderPicture } from '@/dev/sample-library/pictures/pictures';
+import {
+    writeGeneratedLibrary,
+    writeSharedCovers,
+} from '@/dev/sample-library/write-generated-library';
+import { writeSampleLibrary } from '@/dev/sample-library/write-sample-library';
+import { openStore } from '@/stores/db/store';
 import type { BrowserServices } from './browser-services';
+import { showStartMessage } from './start-message';
 import { eraseCloud } from './sync-store';
 import { createUrlSetting } from './url-setting';
 
@@ -12,6 +20,37 @@ const librarySetting = createUrlSetting(
     libraryNameSchema.or(z.literal('stored')),
     'stored'
 );
+
+const itemCountSetting = createUrlSetting('itemCount', z.coerce.number().int().positive(), 10_000);
+const LARGE_LIBRARY_MEAN_WORD_COUNT = 150;
+
+const fetchPicture: RenderPicture = async (name, { maxWidth, maxHeight }) => {
+    const response = await fetch(
+        `/preview/picture?name=${name}&maxWidth=${maxWidth}&maxHeight=${maxHeight}`
+    );
+    if (!response.ok) throw new Error(`The picture ${name} returned status ${response.status}.`);
+    return new Uint8Array(await response.arrayBuffer());
+};
+
+async function writeLibrary(services: BrowserServices, libraryName: LibraryName): Promise<void> {
+    const pictureServices = { ...services, renderPicture: fetchPicture };
+    const store = await openStore(services);
+    if (libraryName === 'sample') await writeSampleLibrary(pictureServices, store);
+    if (libraryName === 'large') {
+        const itemCount = itemCountSetting.getValue();
+        await writeSharedCovers(pictureServices);
+        await writeGeneratedLibrary(
+            store,
+            {
+                itemCount,
+                meanWordCount: LARGE_LIBRARY_MEAN_WORD_COUNT,
+                endTime: services.clock.getTime(),
+            },
+            (writtenCount) => showStartMessage(`Generated ${writtenCount} of ${itemCount} items…`)
+        );
+    }
+    await store.close();
+}
 
 /** The stored value names the library that was last loaded on the device. */
 async function getLoadedLibraryKey({ device }: BrowserServices): Promise<string> {
@@ -36,6 +75,7 @@ export async function loadLibrary(services: BrowserServices): Promise<void> {
     await eraseDevice(services);
     // Sync would otherwise bring the replaced library back.
     if (requestedName !== 'stored') await eraseCloud();
+    await writeLibrary(services, libraryName);
     localStorage.setItem(await getLoadedLibraryKey(services), libraryName);
 }
 

@@ -1,5 +1,6 @@
+import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import type { ImageProcessor } from '@/services/image-processor';
 import { getThumbnailLayout } from '@/utils/thumbnail-layout';
 
@@ -7,7 +8,7 @@ import { getThumbnailLayout } from '@/utils/thumbnail-layout';
 export function createNodeImageProcessor(): ImageProcessor {
     return {
         async createImageThumbnail(sourceUri, bounds) {
-            const image = sharp(fileURLToPath(sourceUri), { autoOrient: true, failOn: 'error' });
+            const image = await openImage(fileURLToPath(sourceUri));
             const { autoOrient: sourceSize } = await image.metadata();
             const { size } = getThumbnailLayout(sourceSize, bounds);
             const jpeg = await image
@@ -21,4 +22,14 @@ export function createNodeImageProcessor(): ImageProcessor {
             throw new Error(`Node has no video decoder for sourceUri ${sourceUri}`);
         },
     };
+}
+
+async function openImage(path: string): Promise<Sharp> {
+    const image = sharp(path, { autoOrient: true, failOn: 'error' });
+    if ((await image.metadata()).compression !== 'hevc') return image;
+
+    // sharp's prebuilt binary has no HEIC decoder. This one compiles WebAssembly when it loads.
+    const decodeHeic: typeof import('heic-decode') = require('heic-decode');
+    const { data, width, height } = await decodeHeic({ buffer: await readFile(path) });
+    return sharp(data, { raw: { width, height, channels: 4 } });
 }

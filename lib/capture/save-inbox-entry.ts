@@ -9,6 +9,7 @@
 import { markInboxEntryImported } from '@/stores/db/inbox-receipts';
 import { insertItems } from '@/stores/db/insert-items';
 import { resaveItem } from '@/stores/db/item-edits';
+import { filterExistingItemIds } from '@/stores/db/item-fields';
 import { findItemIdsByLinkKey } from '@/stores/db/item-queries';
 import type { Transaction } from '@/stores/db/transaction';
 import { claimFiles, reserveFiles } from '@/stores/db/unreferenced-files';
@@ -60,14 +61,11 @@ export async function saveInboxEntry(
     }
 
     const itemId = services.device.createUuid();
-    const itemDirectory = getItemDirectory(itemId);
-    await store.write((transaction) => reserveFiles(transaction, [itemDirectory]));
-    let result: EntryResult | undefined;
+    await store.write((transaction) => reserveFiles(transaction, [getItemDirectory(itemId)]));
     try {
-        result = await saveNewShare(context, share, itemId);
-        return result;
+        return await saveNewShare(context, share, itemId);
     } finally {
-        if (result?.status !== 'saved') await discardDirectory(context, itemDirectory);
+        await deleteUnusedDirectory(context, itemId);
     }
 }
 
@@ -151,8 +149,16 @@ async function recordImport(
     return result;
 }
 
-/** Deletes the files at once, which frees the space that a full disk needs for the next write. */
-async function discardDirectory({ services, store }: CaptureContext, path: string): Promise<void> {
-    await services.fileStore.deletePath(path);
-    await store.write((transaction) => claimFiles(transaction, [path]));
+/**
+ * Deletes the directory at once, which frees space on a full disk. It asks the database, because
+ * `store.write` also rejects when a subscriber throws after the commit.
+ */
+async function deleteUnusedDirectory(
+    { services, store }: CaptureContext,
+    itemId: string
+): Promise<void> {
+    if ((await filterExistingItemIds(store, [itemId])).length > 0) return;
+    const itemDirectory = getItemDirectory(itemId);
+    await services.fileStore.deletePath(itemDirectory);
+    await store.write((transaction) => claimFiles(transaction, [itemDirectory]));
 }

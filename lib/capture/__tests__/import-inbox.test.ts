@@ -1,3 +1,4 @@
+import { beginAttempt, MAX_ATTEMPT_COUNT } from '@/lib/capture/import-attempts';
 import { getEntryFilePath, MANIFEST_FILE_NAME } from '@/lib/capture/inbox-paths';
 import { REDELIVERY_WINDOW_MS } from '@/lib/capture/recent-shares';
 import type { Store } from '@/stores/db/store';
@@ -126,6 +127,18 @@ describe('an entry that cannot be saved', () => {
 
         expect(await importer.getProblems()).toEqual([]);
     });
+});
+
+test('an entry that kills the app at every launch is quarantined', async () => {
+    const { services, store, importer } = await launchImporter();
+    const entryId = await deliverShare(services, { files: [await createPhoto()] });
+    for (let count = 0; count < MAX_ATTEMPT_COUNT; count++) {
+        await store.write((transaction) => beginAttempt(transaction, entryId));
+    }
+
+    await importer.importInbox();
+
+    expect(await importer.getProblems()).toEqual([{ reason: 'failed', count: 1 }]);
 });
 
 describe('an entry of a newer format', () => {

@@ -104,7 +104,8 @@ export function ItemGrid({
     }, [filter, scrollToStart]);
 
     const openItem = useCallback(
-        (itemId: string) => navigation.navigate('ItemDetail', { itemId, list: filterRef.current }),
+        (itemId: string) =>
+            navigation.navigate('ItemDetail', { itemId, filter: filterRef.current }),
         [navigation]
     );
     const renderRow = useCallback(

@@ -13,6 +13,8 @@ export type ChangeScope =
     | 'topics'
     | 'tags'
     | 'search'
+    /** Media files that finished downloading. */
+    | 'files'
     | 'statuses'
     | 'settings'
     | 'entitlement'

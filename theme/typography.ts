@@ -26,3 +26,5 @@ export const FONT_SIZES = {
 
 /** The largest system text scale for text in bars and headers, which cannot scroll. */
 export const MAX_BAR_FONT_SCALE = 1.4;
+/** Five action labels share a 320-point window, so they grow less than other text in bars. */
+export const MAX_ACTION_FONT_SCALE = 1.2;

@@ -2,13 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToastClearance } from '@/hooks/use-toast-clearance';
+import { MAX_ACTION_FONT_SCALE } from '@/theme/typography';
 import type { Action } from './action-sheet';
 import { Icon } from './icon';
 import { Pressable } from './pressable';
 import { Text } from './text';
-
-/** Five labels share a 320-point window, so they grow less than other text in bars. */
-const MAX_LABEL_FONT_SCALE = 1.2;
 
 function ActionBarButton({ label, icon, isDestructive, ...props }: Action): ReactElement {
     const color = isDestructive ? 'destructive' : 'foreground';
@@ -23,8 +21,8 @@ function ActionBarButton({ label, icon, isDestructive, ...props }: Action): Reac
             <Text
                 color={color}
                 numberOfLines={2}
-                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-                className="min-w-14 text-center font-medium text-tiny"
+                maxFontSizeMultiplier={MAX_ACTION_FONT_SCALE}
+                className="min-w-12 text-center font-medium text-tiny"
             >
                 {label}
             </Text>

@@ -42,7 +42,7 @@ export function ConfirmDialog({
                     onPress={onCancel}
                     className="absolute inset-0 bg-black/45"
                 />
-                <View pointerEvents="box-none" className="flex-1 justify-center px-6 py-16">
+                <View pointerEvents="box-none" className="flex-1 justify-center px-6 py-12">
                     <ScrollView
                         role="alertdialog"
                         aria-label={title}

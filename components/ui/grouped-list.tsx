@@ -1,10 +1,13 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { TILE_COLORS, type TileColorName } from '@/theme/colors';
 import { Icon, type IconComponent } from './icon';
 import { Pressable } from './pressable';
 import { Text, type TextColor } from './text';
+
+/** From this system text scale a row leaves out its tile, so that words fit on one line. */
+const TILELESS_FONT_SCALE = 1.7;
 
 interface GroupedSectionProps {
     title?: string;
@@ -77,9 +80,10 @@ export function GroupedRow({
     end = onPress && <Icon icon={ChevronRight} size={18} color="muted" />,
     disabled,
 }: GroupedRowProps): ReactElement {
+    const hasRoomForTile = PixelRatio.getFontScale() < TILELESS_FONT_SCALE;
     const content = (
         <View className="flex-row items-center gap-3 ps-3.5">
-            {start ? <View className="py-2.5">{start}</View> : null}
+            {start && hasRoomForTile ? <View className="py-2.5">{start}</View> : null}
             <View className="min-h-[51px] flex-1 flex-row items-center gap-3 self-stretch border-t border-border py-2 pe-3.5">
                 <View className="flex-1">
                     <Text variant="list" color={titleColor}>

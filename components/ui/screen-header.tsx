@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useIsWideWindow, useScreenMargin } from '@/hooks/use-window-size';
 import { mergeClasses } from '@/theme/merge-classes';
-import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { IconButton, type IconButtonProps } from './icon-button';
 import { Text } from './text';
 
@@ -78,7 +77,6 @@ export function ScreenHeader({
                         numberOfLines={1}
                         adjustsFontSizeToFit
                         minimumFontScale={0.7}
-                        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                     >
                         {title}
                     </Text>

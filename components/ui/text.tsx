@@ -2,6 +2,7 @@ import { cva, type VariantProps } from 'class-variance-authority';
 import type { ComponentProps, ReactElement } from 'react';
 import { Text as NativeText } from 'react-native';
 import { mergeClasses } from '@/theme/merge-classes';
+import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 const getTextClasses = cva('', {
     variants: {
@@ -37,6 +38,7 @@ export type TextColor = NonNullable<TextProps['color']>;
 export function Text({ variant, color, className, ...props }: TextProps): ReactElement {
     return (
         <NativeText
+            maxFontSizeMultiplier={variant === 'largeTitle' ? MAX_BAR_FONT_SCALE : undefined}
             className={mergeClasses(getTextClasses({ variant, color }), className)}
             {...props}
         />

@@ -52,7 +52,7 @@ export function ToastHost(): ReactElement | null {
                         {action && (
                             <Button
                                 label={action.label}
-                                className="-me-4 max-w-[45%] px-4"
+                                className="-me-4 max-w-[45%] bg-transparent px-4"
                                 labelClassName="text-body"
                                 onPress={() => {
                                     setToast(null);

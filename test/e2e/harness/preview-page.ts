@@ -1,5 +1,6 @@
 import type { Browser, Page } from 'playwright-core';
 import type { LibraryName } from '@/dev/browser/library-loader';
+import { MAX_ACTION_FONT_SCALE, MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 const ACTION_TIMEOUT_MS = 15_000;
 const START_TIMEOUT_MS = 180_000;
@@ -63,7 +64,11 @@ async function loadPreview(page: Page, previewUrl: string, options: PreviewOptio
     });
     await page.goto(`${previewUrl}?${query}`, { timeout: START_TIMEOUT_MS });
     if (textScale !== 1) {
-        const content = `.device-frame { text-size-adjust: ${textScale * 100}% }`;
+        // react-native-web ignores `maxFontSizeMultiplier`, so the app's two limits are repeated.
+        const content = `
+            .device-frame { text-size-adjust: ${textScale * 100}% }
+            .text-large-title { text-size-adjust: ${Math.min(textScale, MAX_BAR_FONT_SCALE) * 100}% }
+            [role=toolbar] { text-size-adjust: ${Math.min(textScale, MAX_ACTION_FONT_SCALE) * 100}% }`;
         await page.addStyleTag({ content });
     }
     await waitForPreview(page);

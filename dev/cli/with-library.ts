@@ -5,6 +5,7 @@ import { type InboxImporter, startInboxImporter } from '@/lib/capture/inbox-impo
 import { startStoreMaintenance } from '@/lib/maintenance/store-maintenance';
 import { openStore, type Store } from '@/stores/db/store';
 import { UsageError } from './command';
+import { reportProblems } from './report-problems';
 import { type CliServices, createCliServices } from './services';
 
 const LOCK_TIMEOUT_MS = 10 * 60 * 1000;
@@ -37,9 +38,11 @@ async function runWithStore(
     const maintenance = startStoreMaintenance(services.fileStore, store);
     const inboxImporter = startInboxImporter(services, store);
     try {
-        await inboxImporter.importInbox();
+        // Imports the inbox too. A script has no Try Again button for entries that it interrupted.
+        await inboxImporter.retryFailedEntries();
         await maintenance.waitUntilIdle();
         await run({ services, store, inboxImporter });
+        await reportProblems(inboxImporter);
         await maintenance.waitUntilIdle();
     } finally {
         await inboxImporter.stop();

@@ -46,6 +46,12 @@ test("share reads a relative FILE from the caller's directory", async () => {
     expect(JSON.parse(stdout)).toMatchObject({ status: 'saved', failedFileCount: 0 });
 });
 
+test('a file that cannot be saved is reported on stderr, and the rest is saved', async () => {
+    const result = await runCli(createTemporaryDirectory(), 'share', '--text', 'Lake', 'a.jpg');
+
+    expect(result).toMatchObject({ exitCode: 0, stderr: expect.stringMatching(/not be saved: 1/) });
+});
+
 test('two commands at once both save', async () => {
     const directory = createTemporaryDirectory();
 

@@ -25,9 +25,6 @@ export async function runCommand({ args, dataDirectory }: CommandInput): Promise
         if (result.status === 'refused') {
             throw new Error(`This can't be saved: ${REFUSAL_DETAILS[result.reason]}`);
         }
-        if (result.failedFileCount > 0) {
-            console.error(`${result.failedFileCount} of ${files.length} files could not be saved`);
-        }
         await writeOutput(`${JSON.stringify(result)}\n`);
     });
 }

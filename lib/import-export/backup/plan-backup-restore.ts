@@ -31,6 +31,7 @@ async function* restoreBackup(
     skippedRows: RowIssue[]
 ): AsyncGenerator<ImportReport> {
     const report = { ...createEmptyReport(), skippedRows };
+    yield { ...report };
     for await (const topics of splitIntoBatches(backup.readTopics(), ({ name }) => name.length)) {
         await context.store.write(async (transaction) => {
             for (const topic of topics) await restoreTopic(transaction, topic);

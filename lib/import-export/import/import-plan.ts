@@ -31,7 +31,7 @@ export interface ImportReport {
 /** A file that has been read and checked, and has changed nothing yet. */
 export interface ImportPlan {
     preview: ImportPreview;
-    /** Commits one batch a step. Ending the iteration early keeps the batches so far. */
+    /** Yields the report at the start and after each committed batch. */
     importBatches(): AsyncGenerator<ImportReport>;
 }
 
@@ -72,4 +72,11 @@ export async function* splitIntoBatches<Item>(
         textLength = 0;
     }
     if (batch.length > 0) yield batch;
+}
+
+/** Runs `plan` to its end, for a caller that shows no progress. */
+export async function importAllBatches(plan: ImportPlan): Promise<ImportReport> {
+    let lastReport = createEmptyReport();
+    for await (const report of plan.importBatches()) lastReport = report;
+    return lastReport;
 }

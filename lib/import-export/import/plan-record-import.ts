@@ -86,6 +86,7 @@ async function* importRecords(
     { records, skippedRows, incompleteRows }: ParsedExport
 ): AsyncGenerator<ImportReport> {
     const report = { ...createEmptyReport(), skippedRows, incompleteRows };
+    yield { ...report };
     const idsByText = await getItemIdsByText(store);
     const startTime = services.clock.getTime();
     let recordIndex = 0;

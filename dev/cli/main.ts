@@ -15,6 +15,16 @@ const COMMANDS: CommandEntry[] = [
     },
     { name: 'list', usage: '', load: () => import('./commands/list') },
     { name: 'search', usage: 'QUERY', load: () => import('./commands/search') },
+    {
+        name: 'import',
+        usage: '[--date-order day-first|month-first] FILE',
+        load: () => import('./commands/import'),
+    },
+    {
+        name: 'export',
+        usage: 'FILE.html|FILE.csv|FILE.zip',
+        load: () => import('./commands/export'),
+    },
 ];
 
 const USAGE = [

@@ -38,7 +38,10 @@ export const runCommand: Command = async ({ args, dataDirectory }) => {
         try {
             const path = `${directory}/export`;
             const result = await exportLibrary(library, format, path);
-            await copyAtomically(fileURLToPath(library.services.fileStore.getUri(path)), targetPath);
+            await copyAtomically(
+                fileURLToPath(library.services.fileStore.getUri(path)),
+                targetPath
+            );
             await writeOutput(`${JSON.stringify(result)}\n`);
         } finally {
             await deleteReservedFiles(library, [directory]);

@@ -64,7 +64,8 @@ async function insertEntry({ services, store }: TestLibrary, { item, files, summ
     }
     const cover = attachments[0] && { path: attachments[0].thumbnailPath, width: 2, height: 1 };
     await insertTestItem(store, { ...item, attachments, cover });
-    if (summary) await store.write((transaction) => setSummaryContent(transaction, item.id, summary));
+    if (summary)
+        await store.write((transaction) => setSummaryContent(transaction, item.id, summary));
 }
 
 /** Reads through the screens' queries too, so that a field missing from the backup's own shows. */
@@ -74,7 +75,10 @@ async function describeLibrary(library: TestLibrary) {
     const itemIds = completeItems.map(({ id }) => id);
     const items = [];
     for (const { topicId: _, ...item } of await getItems(store, itemIds)) {
-        const paths = item.attachments.flatMap((file) => [file.localPath, file.thumbnailPath ?? '']);
+        const paths = item.attachments.flatMap((file) => [
+            file.localPath,
+            file.thumbnailPath ?? '',
+        ]);
         items.push({
             ...item,
             text: await getItemText(store, item.id),

@@ -1,6 +1,6 @@
+import { type ExportFormat, exportLibrary } from '@/lib/import-export/export/export-library';
 import { importAllBatches } from '@/lib/import-export/import/import-plan';
 import { planImport } from '@/lib/import-export/import/plan-import';
-import { type ExportFormat, exportLibrary } from '@/lib/import-export/export/export-library';
 import { getCompleteItems, getExportRowIds } from '@/stores/db/export-queries';
 import { createTestServices, openTestStore, type TestServices } from '@/test/create-test-services';
 
@@ -37,5 +37,10 @@ export function createUrlList(linkCount: number): string {
 export async function createPickedFile({ fileStore }: TestServices, content: string | Uint8Array) {
     const bytes = Buffer.from(content);
     await fileStore.writeBytes('picked', bytes);
-    return { uri: fileStore.getUri('picked'), name: 'export', mimeType: null, byteCount: bytes.length };
+    return {
+        uri: fileStore.getUri('picked'),
+        name: 'export',
+        mimeType: null,
+        byteCount: bytes.length,
+    };
 }

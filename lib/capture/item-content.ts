@@ -28,7 +28,7 @@ export function createItemContent(
     if (sharedText?.type !== 'text') return null;
     return {
         kind: 'text',
-        title: subjectTitle || createTitle(sharedText.bodyText, MAX_TEXT_TITLE_LENGTH),
+        title: subjectTitle || createTextTitle(sharedText.bodyText),
         titleSource: subjectTitle ? 'sharedText' : 'placeholder',
         bodyText: sharedText.bodyText,
         url: sharedText.sourceUrl,
@@ -73,6 +73,11 @@ function createMediaContent(
         cover: media.find(({ thumbnail }) => thumbnail)?.thumbnail,
         attachments: media.map(({ attachment }) => attachment),
     };
+}
+
+/** Returns the placeholder title of a text item. */
+export function createTextTitle(bodyText: string): string {
+    return createTitle(bodyText, MAX_TEXT_TITLE_LENGTH);
 }
 
 /** Returns the first line of `text`, cut to `maxLength` code points. */

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import omit from 'lodash/omit';
 import { getTopicRecords } from '@/stores/db/export-queries';
 import { getItemBlocks, getItems, getItemText } from '@/stores/db/item-queries';
 import { getSummary, setSummaryContent } from '@/stores/db/summaries';
@@ -14,6 +15,8 @@ import {
     readAllItems,
     type TestLibrary,
 } from './test-library';
+
+const DEVICE_FIELDS = ['topicId', 'pageStatus', 'ocrStatus', 'sortStatus'];
 
 const text = fc.oneof(fc.string({ unit: 'grapheme' }), fc.constantFrom('a\r\nb', '"\\', '\u2028'));
 const optionalText = fc.option(text);
@@ -74,13 +77,13 @@ async function describeLibrary(library: TestLibrary) {
     const completeItems = await readAllItems(library);
     const itemIds = completeItems.map(({ id }) => id);
     const items = [];
-    for (const { topicId: _, ...item } of await getItems(store, itemIds)) {
+    for (const item of await getItems(store, itemIds)) {
         const paths = item.attachments.flatMap((file) => [
             file.localPath,
             file.thumbnailPath ?? '',
         ]);
         items.push({
-            ...item,
+            ...omit(item, DEVICE_FIELDS),
             text: await getItemText(store, item.id),
             blocks: await getItemBlocks(store, item.id),
             summary: await getSummary(store, item.id),

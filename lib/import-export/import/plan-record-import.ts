@@ -1,3 +1,4 @@
+import { createTextTitle } from '@/lib/capture/item-content';
 import type { ImportRecord } from '@/lib/import-export/import-record';
 import type { ParsedExport } from '@/lib/import-export/parsing/parse-export-file';
 import type { TransferContext } from '@/lib/import-export/transfer-context';
@@ -55,12 +56,14 @@ async function createItem(
     const linkUrl = record.linkKey ? record.url : null;
     const articleHtml = record.articleHtml?.slice(0, LIMITS.pageByteCount);
     const article = linkUrl && articleHtml ? await extractFragment(articleHtml, linkUrl) : null;
+    const placeholderTitle = linkUrl ?? createTextTitle(record.text ?? '');
+    const title = record.title ?? placeholderTitle;
     return {
         id: device.createUuid(),
         kind: linkUrl ? getLinkKind(linkUrl) : 'text',
-        title: record.title ?? linkUrl ?? '',
+        title,
         // The user may have edited the title, and today's page may be a parked domain.
-        titleSource: record.title ? 'user' : 'placeholder',
+        titleSource: title === placeholderTitle ? 'placeholder' : 'user',
         language: device.getLanguageTags()[0] ?? 'en',
         createdAt,
         url: record.url,

@@ -1,9 +1,8 @@
-import { Image } from 'expo-image';
 import Folder from 'lucide-react-native/icons/folder';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useServices } from '@/hooks/use-services';
 import type { TopicSummary } from '@/stores/db/label-queries';
+import { LocalImage } from './local-image';
 import { Icon } from './ui/icon';
 
 interface TopicCoverProps {
@@ -13,7 +12,6 @@ interface TopicCoverProps {
 
 /** A topic's newest cover as a small square, over a folder that shows when there is no image. */
 export function TopicCover({ topic, size }: TopicCoverProps): ReactElement {
-    const { fileStore } = useServices();
     const [coverPath] = topic.coverPaths;
     return (
         <View
@@ -23,7 +21,7 @@ export function TopicCover({ topic, size }: TopicCoverProps): ReactElement {
         >
             <Icon icon={Folder} size={size * 0.55} color="muted" />
             {coverPath && (
-                <Image source={fileStore.getUri(coverPath)} style={StyleSheet.absoluteFill} />
+                <LocalImage path={coverPath} fallback="none" style={StyleSheet.absoluteFill} />
             )}
         </View>
     );

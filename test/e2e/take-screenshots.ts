@@ -41,6 +41,8 @@ function getVariants(scene: Scene): Scene[] {
 async function captureScene(page: Page, scene: Scene, imagePath: string): Promise<void> {
     try {
         await scene.arrange?.(page);
+        // The control under the last click would keep its hovered look.
+        await page.mouse.move(0, 0);
         await waitUntilSettled(page);
     } finally {
         // After a failure the screenshot shows how far the scene got.

@@ -37,7 +37,7 @@ export class BlockBuilder {
     private readonly spanBuilder = new SpanBuilder();
     private readonly imageUrls = new Set<string>();
     private context = ROOT_CONTEXT;
-    private code = '';
+    private codeParts: string[] = [];
     /** The `<source>` before the next `<img>` of a `<picture>`. */
     private pictureSource: PageElement | null = null;
 
@@ -45,7 +45,7 @@ export class BlockBuilder {
 
     appendNode(node: PageNode): void {
         if (node.type === 'element') this.openElement(node);
-        else if (this.context.isPreformatted) this.code += decodeHTML(node.source);
+        else if (this.context.isPreformatted) this.appendCode(decodeHTML(node.source));
         else this.appendText(decodeHTML(node.source));
     }
 
@@ -66,10 +66,14 @@ export class BlockBuilder {
             this.blocks.push(block);
             if (this.context.isCaption) this.annotations.add(block);
         }
-        if (this.code === '') return;
-        const text = this.code.replaceAll('\r\n', '\n').replace(/^\n+/, '').trimEnd();
+        if (this.codeParts.length === 0) return;
+        const text = this.codeParts.join('').replace(/^\n+/, '').trimEnd();
         if (text !== '') this.blocks.push({ type: 'code', text });
-        this.code = '';
+        this.codeParts = [];
+    }
+
+    private appendCode(text: string): void {
+        this.codeParts.push(text.replaceAll('\r', ''));
     }
 
     private appendText(text: string): void {
@@ -97,7 +101,7 @@ export class BlockBuilder {
             const isStyled = attributes.class !== undefined;
             if (isStyled && this.options.separatesInlineElements) this.spanBuilder.appendSpace();
         } else if (this.context.isPreformatted && name !== 'pre') {
-            if (this.code !== '' && !this.code.endsWith('\n')) this.code += '\n';
+            if (!this.codeParts[this.codeParts.length - 1]?.endsWith('\n')) this.appendCode('\n');
         } else if (isDataCell(element)) {
             this.spanBuilder.setSeparator(CELL_SEPARATOR);
         } else if (this.context.isInDataCell && (name === 'p' || name === 'div')) {
@@ -112,7 +116,7 @@ export class BlockBuilder {
         const isParagraphEnd =
             this.spanBuilder.hasPendingLineBreak() ||
             this.spanBuilder.length > MIN_PARAGRAPH_LENGTH;
-        if (this.context.isPreformatted) this.code += '\n';
+        if (this.context.isPreformatted) this.appendCode('\n');
         else if (isParagraphEnd) this.endBlock();
         else this.spanBuilder.setSeparator('\n');
     }

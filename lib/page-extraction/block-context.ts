@@ -27,6 +27,8 @@ export const ROOT_CONTEXT: BlockContext = {
     listItem: null,
 };
 
+/** `text-caption` is a font size. */
+const CAPTION_CLASS_PATTERN = /(?<!text-)caption/;
 const MAX_CAPTION_LENGTH = 400;
 const MAX_DATA_CELL_LENGTH = 300;
 const MAX_DATA_CELL_NODE_COUNT = 20;
@@ -42,7 +44,7 @@ export function isDataCell({ name, textLength, index, endIndex }: PageElement): 
 function isCaption({ name, attributes, isBlock, textLength }: PageElement): boolean {
     if (name === 'figcaption') return true;
     const isShortBlock = isBlock && textLength <= MAX_CAPTION_LENGTH;
-    return isShortBlock && attributes.class !== undefined && attributes.class.includes('caption');
+    return isShortBlock && CAPTION_CLASS_PATTERN.test(attributes.class ?? '');
 }
 
 function addStyle(context: BlockContext, style: SpanStyle): BlockContext {

@@ -7,6 +7,8 @@ const BOILERPLATE_ROLES = createWordSet(`
     alert alertdialog banner complementary contentinfo dialog menu menubar navigation search
     toolbar tooltip`);
 const HIDDEN_STYLE_PATTERN = /display:\s*none|visibility:\s*hidden/;
+/** A style may go on to embed a whole image. */
+const MAX_STYLE_LENGTH = 500;
 /** Hidden content that a tap reveals. React streams late content in a hidden `S:n` element. */
 const COLLAPSED_PATTERN = /accordion|collaps|tabpanel|region|spoiler| S:/i;
 /** A button with more text is a card or the heading of a collapsed section. */
@@ -28,6 +30,6 @@ export function isHidden({ attributes }: PageElement, hint: NameHint | null): bo
     const isInvisible =
         hidden !== undefined ||
         hint?.role === 'hidden' ||
-        (style !== undefined && HIDDEN_STYLE_PATTERN.test(style));
+        (style !== undefined && HIDDEN_STYLE_PATTERN.test(style.slice(0, MAX_STYLE_LENGTH)));
     return isInvisible && !COLLAPSED_PATTERN.test(`${attributes.class} ${role} ${id}`);
 }

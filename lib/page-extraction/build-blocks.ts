@@ -4,7 +4,7 @@ import { forEachSliced } from './for-each-sliced';
 import type { PageDocument, PageElement, PageNode } from './page-document';
 
 /** A text node may hold a whole parser chunk, so few of them fit into a time slice. */
-const NODE_BATCH_SIZE = 32;
+const NODE_BATCH_SIZE = 16;
 const AUTHOR_HEADING_LEVEL = 4;
 
 interface BuildOptions extends BlockOptions {

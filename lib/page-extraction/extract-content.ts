@@ -52,6 +52,10 @@ export async function extractContent(
         separatesInlineElements: layout === 'listing',
     });
     removeTitleBlock(blocks, title.text ?? '');
-    const bodyBlocks = await filterSliced(blocks, (block) => !annotations.has(block));
+    // In a gallery, the captions are the content.
+    const bodyBlocks =
+        layout === 'listing'
+            ? blocks
+            : await filterSliced(blocks, (block) => !annotations.has(block));
     return { layout, roots, blocks, text: await joinBlockTexts(bodyBlocks, layout !== 'article') };
 }

@@ -4,7 +4,7 @@ import { extractContent } from './extract-content';
 import type { ExtractedContent } from './extract-fragment';
 import { findCommunity, findDeveloper } from './find-attribution';
 import { findCoverUrls } from './find-cover-urls';
-import { findKind, isDeclaredArticle, isLikelyThread } from './find-kind';
+import { findKind, isDeclaredArticle, isForumPage, isLikelyThread } from './find-kind';
 import { findSiteName } from './find-site-name';
 import { findTitle } from './find-title';
 import { parseDocument } from './parse-document';
@@ -17,7 +17,7 @@ export interface ExtractedPage extends ExtractedContent {
     siteName: string | null;
     /** Absolute http or https URLs, best first. For a post, only its own images. */
     coverUrls: string[];
-    /** What the URL shows (`getLinkKind`), or else what the markup declares. */
+    /** What the URL shows (`getLinkKind`), or else what the markup declares or shows. */
     kind: LinkKind;
     /** The developer of an app. */
     developer: string | null;
@@ -38,13 +38,15 @@ export async function extractPage(html: string, url: string): Promise<ExtractedP
     const { baseUrl, links } = declarations;
     const siteName = findSiteName(declarations, url);
     const title = findTitle(declarations, siteName, url);
-    const kind = findKind(declarations, title.text, url);
+    const declaredKind = findKind(declarations, title.text, url);
     const content = await extractContent(document, {
         baseUrl,
         title,
-        isLikelyThread: isLikelyThread(declarations, kind, url),
+        isLikelyThread: isLikelyThread(declarations, declaredKind, url),
         isDeclaredArticle: isDeclaredArticle(declarations),
     });
+    const isForumThread = content.layout === 'thread' && isForumPage(declarations, url);
+    const kind = declaredKind === 'web' && isForumThread ? 'post' : declaredKind;
     return {
         title: title.text,
         siteName,

@@ -7,9 +7,13 @@ import { createComparisonKey } from './text';
 const POST_TYPES = ['DiscussionForumPosting', 'QAPage'];
 const APP_TYPES = ['SoftwareApplication', 'MobileApplication'];
 const ARTICLE_TYPES = ['Article', 'NewsArticle', 'BlogPosting', 'TechArticle', 'Recipe'];
-/** Forums that declare no type name themselves in their URLs. */
+const EDITORIAL_TYPES = ['NewsArticle', 'BlogPosting'];
+/** Forums that declare no type name themselves in their host or in a path segment. */
+const FORUM_URL_PATTERN =
+    /(?:\/\/[^/]*(?:forum|bbs\.|boards?\.|discuss)|\/(?:forums?|bbs|discussions?|(?:view|show)?threads?)(?:[/.?]|-\d)).*\d/i;
+/** Forums use these too, but so do other sites. */
 const THREAD_URL_PATTERN =
-    /forum|thread|viewtopic|discuss|\/\/(?:bbs|boards?|community|club|answers)\.|\/(?:bbs|t|topics?|questions?)\/.*\d/i;
+    /(?:[/.](?:community|club|answers)[./]|\/(?:t|topics?|questions?)\/).*\d/i;
 const FORUM_SOFTWARE_PATTERN =
     /discourse|discuz|vbulletin|phpbb|phpwind|mybb|nodebb|flarum|vanilla/i;
 
@@ -47,10 +51,23 @@ export function isDeclaredArticle({ meta, schemaTypes }: PageDeclarations): bool
     return ARTICLE_TYPES.some((type) => schemaTypes.has(type));
 }
 
+function isEditorial({ schemaTypes }: PageDeclarations): boolean {
+    return EDITORIAL_TYPES.some((type) => schemaTypes.has(type));
+}
+
+/** Returns whether `url` or the `generator` meta tag names a forum. */
+export function isForumPage(declarations: PageDeclarations, url: string): boolean {
+    if (isEditorial(declarations)) return false;
+    const generator = declarations.meta.get('generator') ?? '';
+    return FORUM_URL_PATTERN.test(url) || FORUM_SOFTWARE_PATTERN.test(generator);
+}
+
 /** Returns whether replies belong to the content. Below an article, they do not. */
-export function isLikelyThread({ meta }: PageDeclarations, kind: LinkKind, url: string): boolean {
-    const generator = meta.get('generator') ?? '';
-    return (
-        kind === 'post' || THREAD_URL_PATTERN.test(url) || FORUM_SOFTWARE_PATTERN.test(generator)
-    );
+export function isLikelyThread(
+    declarations: PageDeclarations,
+    kind: LinkKind,
+    url: string
+): boolean {
+    if (kind === 'post' || isForumPage(declarations, url)) return true;
+    return !isEditorial(declarations) && THREAD_URL_PATTERN.test(url);
 }

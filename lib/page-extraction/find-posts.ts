@@ -21,7 +21,7 @@ const MAX_CLASS_NAME_COUNT = 12;
 
 /** Returns the names that `element` may share with the same part of every other post. */
 function getTemplateNames({ attributes, parent }: PageElement): string[] {
-    const names = attributes.class?.split(' ', MAX_CLASS_NAME_COUNT).filter(Boolean) ?? [];
+    const names = attributes.class?.split(/\s+/, MAX_CLASS_NAME_COUNT).filter(Boolean) ?? [];
     if (attributes.itemprop) names.push(`@${attributes.itemprop}`);
     if (attributes.id) names.push(`#${attributes.id.replace(/\d+/g, '')}`);
     if (names.length === 0 && parent?.attributes.class) names.push(`>${parent.attributes.class}`);
@@ -79,8 +79,10 @@ export async function findPosts(
     { root, elements }: RemainingContent,
     titleHeading: PageElement | null
 ): Promise<PageElement[]> {
+    const titleIndex = titleHeading?.index ?? 0;
+    const elementsAfterTitle = await filterSliced(elements, ({ index }) => index > titleIndex);
     const bodies = await findHighestScoring(
-        await groupByTemplate(elements),
+        await groupByTemplate(elementsAfterTitle),
         (group) => scoreProse(group) * (group.hasBodyName ? BODY_NAME_FACTOR : 1)
     );
     if (!bodies || bodies.proseLength <= root.proseLength * MIN_POSTS_PROSE_SHARE) return [];

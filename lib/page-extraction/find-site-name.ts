@@ -1,18 +1,20 @@
-import { parseWebUrl } from '@/utils/web-url';
+import { getUrlHost } from '@/utils/url-host';
 import type { PageDeclarations } from './read-declarations';
 import { getEntityTypes, getPropertyText } from './structured-data';
 import { collapseWhitespace, createComparisonKey } from './text';
 import { splitTitle } from './title-segments';
 
 const MAX_SITE_NAME_LENGTH = 60;
-const MIN_KEY_LENGTH = 3;
+/** How much of the host, or of one of its labels, a name has to spell. */
+const MIN_LABEL_SHARE = 0.6;
 
 /** Returns whether `name` spells the host of `url`, as "The Verge" spells theverge.com. */
 export function matchesHost(name: string, url: string): boolean {
-    const key = createComparisonKey(name);
-    const host = parseWebUrl(url)?.host ?? '';
-    if (key.length < MIN_KEY_LENGTH) return false;
-    return createComparisonKey(host).includes(key.replace(/^the|^www/, ''));
+    const key = createComparisonKey(name).replace(/^the|^www/, '');
+    const host = getUrlHost(url);
+    return [host, ...host.split('.').slice(0, -1)]
+        .map(createComparisonKey)
+        .some((label) => label.includes(key) && key.length >= label.length * MIN_LABEL_SHARE);
 }
 
 /** Returns the name that the page gives its site; otherwise the site's part of the title. */

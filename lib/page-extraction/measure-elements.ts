@@ -19,7 +19,7 @@ export async function measureElements(elements: PageElement[]): Promise<PageElem
         const proseLength = ownTextLength - ownLinkLength - LABEL_LENGTH;
         element.textLength = ownTextLength;
         element.linkLength = ownLinkLength;
-        element.proseLength = proseLength > 0 ? proseLength : 0;
+        element.proseLength = Math.max(0, proseLength);
         remainingElements.push(element);
     });
     // In reverse document order, an element is complete before it is added to its parent.

@@ -1,4 +1,4 @@
-import type { PageElement } from './page-document';
+import { HEADING_TAGS, type PageElement } from './page-document';
 import { createWordSet } from './text';
 
 /** What a word in a class name or id suggests that an element is. */
@@ -10,7 +10,7 @@ export interface NameHint {
 
 /** Page regions around the content. */
 const REGION_WORDS = createWordSet(`
-    ad ads advert advertisement advertising adsbygoogle sponsored promo
+    ad ads advert advertisement advertising adsbygoogle sponsored promo announcement
     nav navbar navigation menu megamenu breadcrumb breadcrumbs pagination pager toolbar toc
     footer masthead sidebar aside rail copyright
     share sharing social newsletter subscribe subscription signup login
@@ -27,9 +27,11 @@ const HIDDEN_CLASS_NAMES = createWordSet(`
 /** The words after one of these name a state or topic: `has-sidebar`, `tag-social`. */
 const MODIFIER_WORDS = createWordSet('has with no is tag category');
 
+const WHITESPACE_PATTERN = /\s+/;
 const WORD_PATTERN = /[A-Z]?[a-z]+|[A-Z]+(?![a-z])|--/g;
 /** `hidden md:block` and `d-none d-md-block` hide an element on narrow screens only. */
 const RESPONSIVE_DISPLAY_PATTERN = /(?::|\bd-\w\w-)(?:block|flex|grid|inline)/;
+const MIN_SENTENCE_LENGTH = 100;
 const MAX_NAMES_LENGTH = 500;
 
 function parseHint(name: string): NameHint | null {
@@ -47,12 +49,25 @@ function parseHint(name: string): NameHint | null {
     return hint;
 }
 
+/** The id of a heading or a manual's section is made from its text: `sharing-files`. */
+function isAnchorTarget({ name, attributes, parent }: PageElement): boolean {
+    if (HEADING_TAGS.has(name) || HEADING_TAGS.has(parent?.name ?? '')) return true;
+    const isPlainSection = name === 'section' && attributes.class === undefined;
+    return (isPlainSection || attributes.class === 'section') && attributes.id !== 'comments';
+}
+
+/** A date or a name within a sentence is part of that sentence. */
+function isInSentence({ isBlock, parent }: PageElement): boolean {
+    if (isBlock || parent?.name !== 'p') return false;
+    return parent.ownTextLength - parent.ownLinkLength > MIN_SENTENCE_LENGTH;
+}
+
 /** Returns a function that reads an element's hint. It caches, because pages repeat their names. */
 export function createHintReader(): (element: PageElement) => NameHint | null {
     const hintsByNames = new Map<string, NameHint | null>();
 
     function findFirstHint(names: string): NameHint | null {
-        for (const name of names.split(' ')) {
+        for (const name of names.split(WHITESPACE_PATTERN)) {
             const hint = getHint(name);
             if (hint === null) continue;
             if (hint.role !== 'hidden' || !RESPONSIVE_DISPLAY_PATTERN.test(names)) return hint;
@@ -65,11 +80,17 @@ export function createHintReader(): (element: PageElement) => NameHint | null {
         let hint = hintsByNames.get(names);
         if (hint === undefined) {
             const firstNames = names.slice(0, MAX_NAMES_LENGTH);
-            hint = firstNames.includes(' ') ? findFirstHint(firstNames) : parseHint(firstNames);
+            hint = WHITESPACE_PATTERN.test(firstNames)
+                ? findFirstHint(firstNames)
+                : parseHint(firstNames);
             hintsByNames.set(names, hint);
         }
         return hint;
     }
 
-    return ({ attributes }) => getHint(attributes.class) ?? getHint(attributes.id);
+    return (element) => {
+        const { class: classNames, id } = element.attributes;
+        const hint = getHint(classNames) ?? (id && !isAnchorTarget(element) ? getHint(id) : null);
+        return hint !== null && hint.role !== 'hidden' && isInSentence(element) ? null : hint;
+    };
 }

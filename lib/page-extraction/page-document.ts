@@ -42,8 +42,14 @@ export interface PageDocument {
     jsonLdSources: string[];
 }
 
+/** A longer value is embedded data, such as a `data:` URL. */
+const MAX_ATTRIBUTE_LENGTH = 4096;
+
+/** Returns the decoded value, or an empty string when it is missing or too long. */
 export function getAttribute(element: PageElement, name: string): string {
-    return decodeHTMLAttribute(element.attributes[name] ?? '').trim();
+    const source = element.attributes[name];
+    if (source === undefined || source.length > MAX_ATTRIBUTE_LENGTH) return '';
+    return decodeHTMLAttribute(source).trim();
 }
 
 export function containsElement(ancestor: PageElement, element: PageElement): boolean {

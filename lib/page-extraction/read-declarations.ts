@@ -33,7 +33,7 @@ export interface PageDeclarations {
 
 const TITLE_HEADING_TAGS = ['h1', 'h2', 'h3'];
 const MAX_HEADING_COUNT = 20;
-const MAX_VALUE_LENGTH = 4096;
+const MAX_TITLE_SOURCE_LENGTH = 1000;
 /** Manuals append a link with one of these signs to each heading. */
 const PERMALINK_PATTERN = /\s*[¶\u200b]$|\s#$/;
 
@@ -46,7 +46,7 @@ function addFirstValue(
     const lowerCaseKey = key?.toLowerCase();
     if (lowerCaseKey === undefined || values.has(lowerCaseKey)) return;
     const value = getAttribute(element, attributeName);
-    if (value !== '' && value.length <= MAX_VALUE_LENGTH) values.set(lowerCaseKey, value);
+    if (value !== '') values.set(lowerCaseKey, value);
 }
 
 export async function readDeclarations(
@@ -56,7 +56,7 @@ export async function readDeclarations(
     const entities = await parseEntities(document.jsonLdSources);
     const declarations: PageDeclarations = {
         documentTitle: collapseWhitespace(
-            decodeHTML(document.titleSource.slice(0, MAX_VALUE_LENGTH))
+            decodeHTML(document.titleSource.slice(0, MAX_TITLE_SOURCE_LENGTH))
         ),
         baseUrl: url,
         meta: new Map(),

@@ -6,7 +6,8 @@ const SOURCE_SET_ATTRIBUTES = ['data-srcset', 'data-lazy-srcset', 'srcset'];
 const NORMALIZED_URL_PATTERN = /^https?:\/\/[a-z\d.-]+\/[\w\-.~/?#&=%+,:;@!()]*$/;
 const MAX_URL_LENGTH = 4096;
 const MIN_IMAGE_SIZE = 100;
-const DECORATION_PATTERN = /avatar|emoji|emoticon|smil(?:ie|ey)|spacer|sprite|\bicons?\b|\blogo\b/i;
+const DECORATION_PATTERN =
+    /avatar|emoji|emoticon|smil(?:ie|ey)|spacer|sprite|(?<![a-z])(?:icons?|logo)(?![a-z])|(?:blank|clear|pixel)\.gif/i;
 
 /** Returns `reference` as an absolute URL, or null unless it is a valid http or https URL. */
 export function resolveHttpUrl(reference: string, baseUrl: string): string | null {
@@ -34,7 +35,8 @@ export function isDecorationName(name: string): boolean {
     return DECORATION_PATTERN.test(name);
 }
 
-function isDecoration({ attributes }: PageElement, path: string): boolean {
+function isDecoration({ attributes }: PageElement, url: string): boolean {
+    const path = url.slice(url.indexOf('/', 'https://'.length));
     const isSmall = [attributes.width, attributes.height].some(
         (size) => size && Number(size.replace('px', '')) < MIN_IMAGE_SIZE
     );
@@ -53,7 +55,5 @@ export function getContentImageUrl(
         pictureSource ? getLastSource(getAttribute(pictureSource, 'srcset')) : '',
     ].find((value) => value !== '' && !value.startsWith('data:'));
     const url = resolveHttpUrl(reference ?? '', baseUrl);
-    return url === null || isDecoration(image, url.slice(url.indexOf('/', 'https://'.length)))
-        ? null
-        : url;
+    return url === null || isDecoration(image, url) ? null : url;
 }

@@ -25,6 +25,11 @@ const COMMANDS: CommandEntry[] = [
         usage: 'FILE.html|FILE.csv|FILE.zip',
         load: () => import('./commands/export'),
     },
+    {
+        name: 'extract-pages',
+        usage: 'DATASET_DIRECTORY OUTPUT_FILE',
+        load: () => import('./commands/extract-pages'),
+    },
 ];
 
 const USAGE = [

@@ -42,7 +42,9 @@ async function isCardList(container: PageElement, linkBlocks: PageElement[]): Pr
 
 function isLinkList({ name, proseLength, parent }: PageElement): boolean {
     const isTableData = parent?.name === 'td';
-    return LINK_LIST_TAGS.includes(name) && proseLength < MAX_LINK_LIST_PROSE_LENGTH && !isTableData;
+    return (
+        LINK_LIST_TAGS.includes(name) && proseLength < MAX_LINK_LIST_PROSE_LENGTH && !isTableData
+    );
 }
 
 /** Chooses the posts of a thread, the cards of a listing or the body of an article. */

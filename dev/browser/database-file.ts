@@ -1,7 +1,7 @@
 import type { Database, DatabaseFile, SqlValue } from '@/services/database';
 
 type WorkerRequest =
-    | { operation: 'open' | 'close' | 'quarantine' | 'erase' }
+    | { operation: 'open' | 'openInMemory' | 'close' | 'saveAndClose' | 'quarantine' | 'erase' }
     | { operation: 'execute'; sql: string; parameters?: readonly SqlValue[] };
 
 interface WorkerResponse {
@@ -13,6 +13,8 @@ interface WorkerResponse {
 export interface BrowserDatabaseFile extends DatabaseFile {
     /** Deletes the closed database. */
     eraseDatabase(): Promise<void>;
+    /** Opens an empty database in memory, for bulk writes. Closing it replaces the file. */
+    openBufferedDatabase(): Promise<Database>;
 }
 
 function connectWorker(worker: Worker): <Result>(request: WorkerRequest) => Promise<Result> {
@@ -47,6 +49,10 @@ export function createBrowserDatabaseFile(directory: string): BrowserDatabaseFil
         async openDatabase() {
             await sendRequest({ operation: 'open' });
             return database;
+        },
+        async openBufferedDatabase() {
+            await sendRequest({ operation: 'openInMemory' });
+            return { ...database, close: () => sendRequest({ operation: 'saveAndClose' }) };
         },
         quarantineDatabase: () => sendRequest({ operation: 'quarantine' }),
         eraseDatabase: () => sendRequest({ operation: 'erase' }),

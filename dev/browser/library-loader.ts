@@ -33,8 +33,12 @@ const fetchPicture: RenderPicture = async (name, { maxWidth, maxHeight }) => {
 };
 
 async function writeLibrary(services: BrowserServices, libraryName: LibraryName): Promise<void> {
+    const { databaseFile } = services;
     const pictureServices = { ...services, renderPicture: fetchPicture };
-    const store = await openStore(services);
+    const store = await openStore({
+        ...services,
+        databaseFile: { ...databaseFile, openDatabase: databaseFile.openBufferedDatabase },
+    });
     if (libraryName === 'sample') await writeSampleLibrary(pictureServices, store);
     if (libraryName === 'large') {
         const itemCount = itemCountSetting.getValue();

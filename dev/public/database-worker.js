@@ -4,8 +4,11 @@ import loadSqlite from '/preview/sqlite3.mjs';
 
 const DATABASE_PATH = '/library.db';
 const QUARANTINE_PATH = '/quarantined.db';
+// In a private window each page read or write is a slow call to another process.
+const PAGE_PRAGMAS = 'PRAGMA page_size = 16384; PRAGMA cache_size = 8192';
 
 const directory = new URLSearchParams(location.search).get('directory');
+let sqlite = null;
 let database = null;
 
 async function openFilePool() {
@@ -15,7 +18,7 @@ async function openFilePool() {
     });
     // The other two OPFS file systems need cross-origin isolation and warn without it.
     globalThis.sqlite3ApiConfig = { disable: { vfs: { opfs: true, 'opfs-wl': true } } };
-    const sqlite = await loadSqlite();
+    sqlite = await loadSqlite();
     return sqlite.installOpfsSAHPoolVfs({ directory });
 }
 
@@ -26,6 +29,15 @@ const operations = {
         database ??= new filePool.OpfsSAHPoolDb(DATABASE_PATH);
         // This file system has no shared memory, so WAL mode needs an exclusive lock.
         database.exec('PRAGMA locking_mode = EXCLUSIVE');
+        database.exec(`PRAGMA synchronous = OFF; ${PAGE_PRAGMAS}`);
+    },
+    openInMemory() {
+        database = new sqlite.oo1.DB(':memory:');
+        database.exec(PAGE_PRAGMAS);
+    },
+    saveAndClose(filePool) {
+        filePool.importDb(DATABASE_PATH, sqlite.capi.sqlite3_js_db_export(database));
+        operations.close();
     },
     execute(_filePool, { sql, parameters }) {
         const bind = parameters?.length > 0 ? parameters : undefined;

@@ -5,7 +5,8 @@ import { type GeneratorOptions, generateItems, getSharedCover } from './generate
 import { PICTURE_NAMES } from './pictures/pictures';
 import type { PictureServices } from './write-sample-library';
 
-const BATCH_SIZE = 500;
+/** The store indexes a write of this size at once, so the library is searchable when it is done. */
+const BATCH_SIZE = 250;
 
 /** Adds generated items to `store`. The picture files that they name are written separately. */
 export async function writeGeneratedLibrary(

@@ -78,7 +78,7 @@ export function ItemGrid({
 }: ItemGridProps): ReactElement {
     const navigation = useAppNavigation();
     const listRef = useRef<FlashListRef<GridRow>>(null);
-    const { cards, isPreviousFilter, loadNextPage } = useItemList(filter);
+    const { cards, loadNextPage } = useItemList(filter);
     const rows = useMemo(() => (cards?.length ? [START_ROW, ...cards] : []), [cards]);
     const reportVisibleCards = useVisibleJobPriority();
 
@@ -139,7 +139,7 @@ export function ItemGrid({
                 }}
                 ListHeaderComponent={header}
                 ListHeaderComponentStyle={{ marginHorizontal: CELL_PADDING - margin }}
-                ListEmptyComponent={cards && !isPreviousFilter ? emptyState : null}
+                ListEmptyComponent={cards ? emptyState : null}
                 contentContainerStyle={{
                     flexGrow: 1,
                     paddingTop: topInset,

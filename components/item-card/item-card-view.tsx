@@ -63,11 +63,7 @@ export function ItemCardView({
                         {renderText(title)}
                     </Text>
                 )}
-                {snippet ? (
-                    <Text variant="footnote" color="muted" numberOfLines={2}>
-                        {snippet}
-                    </Text>
-                ) : null}
+                {snippet}
                 <View className="flex-row items-center gap-1">
                     <Icon icon={KIND_ICONS[card.kind]} size={12} color="muted" />
                     <Text variant="caption" color="muted" numberOfLines={1} className="flex-1">

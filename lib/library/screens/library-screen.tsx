@@ -1,15 +1,89 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useAtomValue, useSetAtom } from 'jotai';
+import { type ReactElement, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { ItemGrid, type ItemGridHandle } from '@/components/item-grid';
 import { Screen } from '@/components/ui/screen';
-import { ScreenHeader } from '@/components/ui/screen-header';
-import { CaptureProblemNotice } from '@/lib/capture/components/capture-problem-notice';
+import { useLibraryCounts } from '@/hooks/use-library-counts';
+import { useIsWideWindow, useScreenMargin } from '@/hooks/use-window-size';
+import { AddSheet } from '@/lib/capture/components/add-sheet';
+import { LibraryCard } from '@/lib/library/components/library-card';
+import { LibraryEmptyState } from '@/lib/library/components/library-empty-state';
+import { LibraryHeader } from '@/lib/library/components/library-header';
+import { LibraryNotices } from '@/lib/library/components/library-notices';
+import { SelectionActions } from '@/lib/library/components/selection-actions';
+import { SelectionHeader } from '@/lib/library/components/selection-header';
+import { useLibraryBackHandler } from '@/lib/library/hooks/use-library-back-handler';
+import { isFiltered, useLibraryView } from '@/lib/library/hooks/use-library-view';
+import { useShowEverything } from '@/lib/library/hooks/use-show-everything';
+import { useSlidingHeader } from '@/lib/library/hooks/use-sliding-header';
+import { isArchiveShownAtom } from '@/lib/library/stores/filter-atoms';
+import { isSelectingAtom } from '@/lib/library/stores/selection-atoms';
+import { SearchSummary } from '@/lib/search/components/search-summary';
+import { SearchWordsContext } from '@/lib/search/hooks/use-card-matches';
+
+const styles = StyleSheet.create({
+    header: { position: 'absolute', top: 0, start: 0, end: 0, zIndex: 10 },
+});
 
 export function LibraryScreen(): ReactElement {
-    const { t } = useTranslation();
+    const { view, shownView } = useLibraryView();
+    useLibraryBackHandler(view);
+    const gridRef = useRef<ItemGridHandle>(null);
+    const header = useSlidingHeader(!useIsWideWindow());
+    const paddingHorizontal = useScreenMargin();
+    const showEverything = useShowEverything();
+    const isSelecting = useAtomValue(isSelectingAtom);
+    const setIsArchiveShown = useSetAtom(isArchiveShownAtom);
+    const counts = useLibraryCounts();
+    const hasItems = !counts || counts.libraryCount + counts.archiveCount > 0;
+    const { search, baseFilter, filter } = shownView;
+
+    function showNewSave(): void {
+        showEverything();
+        gridRef.current?.scrollToStart();
+    }
+
+    const gridHeader = (
+        <View style={{ paddingHorizontal, pointerEvents: isSelecting ? 'none' : 'auto' }}>
+            {search ? (
+                <SearchSummary
+                    search={search}
+                    baseFilter={baseFilter}
+                    filter={filter}
+                    onToggleArchive={() => setIsArchiveShown(!filter.isArchived)}
+                />
+            ) : (
+                <LibraryNotices />
+            )}
+        </View>
+    );
+
     return (
         <Screen>
-            <ScreenHeader title={t('screens.library')} />
-            <CaptureProblemNotice className="mx-4 mb-3" />
+            <View className="flex-1 overflow-hidden">
+                {isSelecting && <SelectionHeader filter={view.filter} />}
+                <Animated.View style={[styles.header, header.style]} onLayout={header.onLayout}>
+                    <View className="bg-background">
+                        <LibraryHeader
+                            hasFilters={hasItems || view.search !== null || isFiltered(view.baseFilter)}
+                        />
+                    </View>
+                </Animated.View>
+                <SearchWordsContext value={search?.words}>
+                    <ItemGrid
+                        ref={gridRef}
+                        filter={view.filter}
+                        CardComponent={LibraryCard}
+                        topInset={header.height}
+                        header={gridHeader}
+                        emptyState={<LibraryEmptyState view={shownView} />}
+                        onScroll={header.onScroll}
+                    />
+                </SearchWordsContext>
+            </View>
+            <SelectionActions />
+            <AddSheet onSaved={showNewSave} />
         </Screen>
     );
 }

@@ -1,0 +1,56 @@
+import { useAtom, useAtomValue } from 'jotai';
+import Archive from 'lucide-react-native/icons/archive';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/icon-button';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { useIsWideWindow } from '@/hooks/use-window-size';
+import { useAddSheet } from '@/lib/capture/hooks/use-add-sheet';
+import { useScopeName } from '@/lib/library/hooks/use-scope-name';
+import { isArchiveShownAtom } from '@/lib/library/stores/filter-atoms';
+import { isSelectingAtom } from '@/lib/library/stores/selection-atoms';
+import { SearchInput } from '@/lib/search/components/search-input';
+import { FilterChips } from './filter-chips';
+
+interface LibraryHeaderProps {
+    /** False in a library without items, which has nothing to search or filter. */
+    hasFilters: boolean;
+}
+
+/** During a selection it keeps its height, so the cards stay under the finger, but takes no input. */
+export function LibraryHeader({ hasFilters }: LibraryHeaderProps): ReactElement {
+    const { t } = useTranslation(['library', 'common']);
+    const isWideWindow = useIsWideWindow();
+    const scopeName = useScopeName();
+    const { openAddSheet } = useAddSheet();
+    const isSelecting = useAtomValue(isSelectingAtom);
+    const [isArchiveShown, setIsArchiveShown] = useAtom(isArchiveShownAtom);
+    const title = isArchiveShown ? t('header.archive') : (scopeName ?? t('common:screens.library'));
+
+    return (
+        <View
+            aria-hidden={isSelecting}
+            style={isSelecting && { opacity: 0.35, pointerEvents: 'none' }}
+        >
+            <ScreenHeader title={title}>
+                {hasFilters && isWideWindow && <SearchInput className="me-2.5 w-[310px]" />}
+                <IconButton
+                    icon={Archive}
+                    variant={isArchiveShown ? 'accent' : 'secondary'}
+                    label={t(isArchiveShown ? 'header.hideArchive' : 'header.showArchive')}
+                    onPress={() => setIsArchiveShown(!isArchiveShown)}
+                />
+                <IconButton
+                    icon={Plus}
+                    variant="primary"
+                    label={t('header.add')}
+                    onPress={openAddSheet}
+                />
+            </ScreenHeader>
+            {hasFilters && !isWideWindow && <SearchInput className="mx-4" />}
+            {hasFilters && <FilterChips scopeName={scopeName} />}
+        </View>
+    );
+}

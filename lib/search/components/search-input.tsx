@@ -1,0 +1,35 @@
+import { useAtom, useSetAtom } from 'jotai';
+import debounce from 'lodash/debounce';
+import { type ReactElement, useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SearchField } from '@/components/ui/search-field';
+import { MAX_QUERY_LENGTH } from '@/lib/search/search-query';
+import { searchedTextAtom, typedTextAtom } from '@/lib/search/stores/search-atoms';
+
+const SEARCH_DEBOUNCE_MS = 80;
+
+/** The library's search field. A keystroke re-renders only this component. */
+export function SearchInput({ className }: { className?: string }): ReactElement {
+    const { t } = useTranslation('library');
+    const [typedText, setTypedText] = useAtom(typedTextAtom);
+    const setSearchedText = useSetAtom(searchedTextAtom);
+    const searchAfterPause = useMemo(
+        () => debounce(setSearchedText, SEARCH_DEBOUNCE_MS),
+        [setSearchedText]
+    );
+
+    useEffect(() => {
+        searchAfterPause(typedText);
+        return searchAfterPause.cancel;
+    }, [searchAfterPause, typedText]);
+
+    return (
+        <SearchField
+            value={typedText}
+            placeholder={t('search.placeholder')}
+            maxLength={MAX_QUERY_LENGTH}
+            className={className}
+            onChangeText={(text) => setTypedText(text.slice(0, MAX_QUERY_LENGTH))}
+        />
+    );
+}

@@ -1,0 +1,28 @@
+import { useAtomValue } from 'jotai';
+import { useMemo } from 'react';
+import { useServices } from '@/hooks/use-services';
+import { parseSearchQuery, type SearchQuery } from '@/lib/search/search-query';
+import { searchedTextAtom } from '@/lib/search/stores/search-atoms';
+
+export interface ActiveSearch extends SearchQuery {
+    text: string;
+}
+
+/** Returns a parser that reads color names in the device's language. */
+export function useSearchParser(): (text: string) => SearchQuery | null {
+    const { device } = useServices();
+    return useMemo(() => {
+        const [languageTag = 'en'] = device.getLanguageTags();
+        return (text) => parseSearchQuery(text, languageTag);
+    }, [device]);
+}
+
+/** Returns this window's search, or `null` while the field is blank. */
+export function useActiveSearch(): ActiveSearch | null {
+    const text = useAtomValue(searchedTextAtom);
+    const parseQuery = useSearchParser();
+    return useMemo(() => {
+        const query = parseQuery(text);
+        return query && { ...query, text: text.trim() };
+    }, [parseQuery, text]);
+}

@@ -13,6 +13,8 @@ interface EmptyStateProps {
     message?: ReactNode;
     action?: ButtonProps;
     className?: string;
+    /** Shown under `action`. */
+    children?: ReactNode;
 }
 
 /** An empty or failed state, centered in the free space. Put it in a scrolling parent. */
@@ -23,6 +25,7 @@ export function EmptyState({
     message,
     action,
     className,
+    children,
 }: EmptyStateProps): ReactElement {
     return (
         <View
@@ -47,6 +50,7 @@ export function EmptyState({
                 </Text>
             ) : null}
             {action && <Button variant="secondary" className="mt-6 min-w-[200px]" {...action} />}
+            {children}
         </View>
     );
 }

@@ -8,6 +8,7 @@ import { Pressable, type PressableProps } from './pressable';
 const VARIANTS = {
     primary: { className: 'bg-foreground', color: 'background', iconSize: 20 },
     secondary: { className: 'bg-fill', color: 'foreground', iconSize: 20 },
+    accent: { className: 'bg-accent-fill', color: 'accent', iconSize: 20 },
     plain: { className: '', color: 'foreground', iconSize: 24 },
     muted: { className: '', color: 'muted', iconSize: 20 },
     overMedia: { className: 'bg-black/55', color: 'white', iconSize: 20 },

@@ -39,7 +39,9 @@ export function useAddSheet(): AddSheetControls {
             setDraftError(t('capture:refusals.textTooLong'));
         } else {
             setDraftError(undefined);
-            setDraftText((draft) => (['', text].includes(draft.trim()) ? text : `${draft}\n${text}`));
+            setDraftText((draft) =>
+                ['', text].includes(draft.trim()) ? text : `${draft}\n${text}`
+            );
         }
     }
 

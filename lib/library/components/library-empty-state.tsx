@@ -84,7 +84,10 @@ export function LibraryEmptyState({ view }: { view: LibraryView }): ReactElement
             icon={CheckCheck}
             title={t('empty.allArchived.title')}
             message={t('empty.allArchived.message')}
-            action={{ label: t('empty.allArchived.action'), onPress: () => setIsArchiveShown(true) }}
+            action={{
+                label: t('empty.allArchived.action'),
+                onPress: () => setIsArchiveShown(true),
+            }}
         />
     );
 }

@@ -14,7 +14,11 @@ import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 function HeaderButton({ label, onPress }: { label: string; onPress(): void }): ReactElement {
     return (
         <Pressable feedback="dim" className="min-h-11 min-w-11 justify-center" onPress={onPress}>
-            <Text color="accent" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} className="text-heading">
+            <Text
+                color="accent"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                className="text-heading"
+            >
                 {label}
             </Text>
         </Pressable>

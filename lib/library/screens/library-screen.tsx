@@ -66,7 +66,9 @@ export function LibraryScreen(): ReactElement {
                 <Animated.View style={[styles.header, header.style]} onLayout={header.onLayout}>
                     <View className="bg-background">
                         <LibraryHeader
-                            hasFilters={hasItems || view.search !== null || isFiltered(view.baseFilter)}
+                            hasFilters={
+                                hasItems || view.search !== null || isFiltered(view.baseFilter)
+                            }
                         />
                     </View>
                 </Animated.View>

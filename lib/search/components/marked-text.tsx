@@ -6,7 +6,6 @@ import type { TextSegment } from '@/lib/search/highlight';
 export function MarkedText({ segments }: { segments: readonly TextSegment[] }): ReactNode {
     return segments.map(({ text, isMatch }, index) =>
         isMatch ? (
-            // biome-ignore lint/suspicious/noArrayIndexKey: a segment has no identity but its index.
             <NativeText key={index} testID="search-match" className="bg-highlight text-foreground">
                 {text}
             </NativeText>

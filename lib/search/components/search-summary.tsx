@@ -90,7 +90,12 @@ export function SearchSummary({
                 />
             )}
             {/* The line keeps its height while the count is read, so the cards do not move. */}
-            <Text aria-live="polite" variant="footnote" color="muted" className="min-h-[18px] px-0.5">
+            <Text
+                aria-live="polite"
+                variant="footnote"
+                color="muted"
+                className="min-h-[18px] px-0.5"
+            >
                 {shownCount > 0 && t('search.resultCount', { count: shownCount })}
             </Text>
         </View>

@@ -1,9 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import { createContext, use, useMemo } from 'react';
-import {
-    type ItemCardViewProps,
-    MAX_CARD_TAG_COUNT,
-} from '@/components/item-card/item-card-view';
+import { type ItemCardViewProps, MAX_CARD_TAG_COUNT } from '@/components/item-card/item-card-view';
 import { MarkedText } from '@/lib/search/components/marked-text';
 import { SearchSnippet } from '@/lib/search/components/search-snippet';
 import { highlightWords } from '@/lib/search/highlight';

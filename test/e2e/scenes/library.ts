@@ -97,7 +97,11 @@ export const scenes: Scene[] = [
         },
     },
     { name: 'empty', library: 'empty', arrange: (page) => waitForText(page, /Nothing saved yet/) },
-    { name: 'empty-archive', library: 'empty', arrange: (page) => pressButton(page, 'Show archive') },
+    {
+        name: 'empty-archive',
+        library: 'empty',
+        arrange: (page) => pressButton(page, 'Show archive'),
+    },
     { name: 'empty-color', library: 'empty', arrange: (page) => pressDrawerRow(page, 'Yellow') },
     {
         name: 'empty-kind',

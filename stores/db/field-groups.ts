@@ -30,7 +30,7 @@ export const FIELD_GROUP_SCHEMAS = {
     }),
     text: z.object({ bodyText: text, blocksJson: text, wordCount: z.number() }),
     ocr: z.object({ ocrText: text }),
-    note: z.object({ note: text, noteBaseClock: text }),
+    note: z.object({ note: text }),
     topic: z.object({ topicId: text, topicSource: z.enum(['auto', 'user']) }),
     color: z.object({ color: z.enum(ITEM_COLORS).nullable() }),
     archived: z.object({ isArchived: z.literal([0, 1]) }),
@@ -47,6 +47,8 @@ interface FieldGroupRules<Group extends FieldGroup> {
     scopes: readonly ChangeScope[];
     /** The rank of a version with `values`. Without this function, every version has rank 0. */
     getRank?(values: FieldValues<Group>): number;
+    /** Whether a write of `values` is a user edit, which outlasts a purge that has not seen it. */
+    isUserEdit?(values: FieldValues<Group>): boolean;
 }
 
 export const FIELD_GROUP_RULES: { [Group in FieldGroup]: FieldGroupRules<Group> } = {
@@ -55,6 +57,7 @@ export const FIELD_GROUP_RULES: { [Group in FieldGroup]: FieldGroupRules<Group> 
         table: 'items',
         scopes: ['search'],
         getRank: ({ titleSource }) => TITLE_SOURCES.indexOf(titleSource),
+        isUserEdit: ({ titleSource }) => titleSource === 'user',
     },
     page: {
         table: 'items',
@@ -68,10 +71,15 @@ export const FIELD_GROUP_RULES: { [Group in FieldGroup]: FieldGroupRules<Group> 
         table: 'items',
         scopes: ['topics', 'search'],
         getRank: ({ topicSource }) => SOURCE_RANKS[topicSource],
+        isUserEdit: ({ topicSource }) => topicSource === 'user',
     },
-    color: { table: 'items', scopes: ['colors'] },
-    archived: { table: 'items', scopes: ['membership'] },
-    deleted: { table: 'items', scopes: ['membership', 'jobs'] },
-    saved: { table: 'items', scopes: ['membership', 'search'] },
+    color: { table: 'items', scopes: ['colors'], isUserEdit: () => true },
+    archived: { table: 'items', scopes: ['membership'], isUserEdit: () => true },
+    deleted: {
+        table: 'items',
+        scopes: ['membership', 'jobs'],
+        isUserEdit: ({ deletedAt }) => deletedAt === null,
+    },
+    saved: { table: 'items', scopes: ['membership', 'search'], isUserEdit: () => true },
     reading: { table: 'items', scopes: [] },
 };

@@ -1,8 +1,7 @@
-import { getLabelKey } from '@/utils/label-key';
 import type { TopicRecord } from './export-queries';
 import { createClockValue } from './hybrid-clock';
-import { findOrCreateTopic } from './topics';
-import { IN_JSON_ARRAY, type RowReader, selectValues, type Transaction } from './transaction';
+import { findOrCreateTopic, findTopicIdByFormerName } from './topics';
+import { IN_JSON_ARRAY, type RowReader, type Transaction } from './transaction';
 
 export interface SavedText {
     id: string;
@@ -24,22 +23,17 @@ export function getSavedTexts(
     );
 }
 
-/**
- * Maps each of `itemIds` that this library knows to the item that has it now: itself, the survivor
- * of its merge, or `null` after a purge.
- */
+/** Maps each of `itemIds` that this library knows to itself, or to `null` after a purge. */
 export async function resolveItemIds(
     reader: RowReader,
     itemIds: readonly string[]
 ): Promise<Map<string, string | null>> {
     const itemIdsJson = JSON.stringify(itemIds);
     const rows = await reader.getRows<{ itemId: string; currentId: string | null }>(
-        `SELECT item_id AS itemId, NULL AS currentId FROM item_tombstones
-         WHERE item_id ${IN_JSON_ARRAY}
-         UNION ALL SELECT item_id, (SELECT id FROM items WHERE id = survivor_id) FROM item_aliases
-         WHERE item_id ${IN_JSON_ARRAY}
+        `SELECT sync_key AS itemId, NULL AS currentId FROM item_records
+         WHERE sync_key ${IN_JSON_ARRAY} AND +item_id IS NULL
          UNION ALL SELECT id, id FROM items WHERE id ${IN_JSON_ARRAY}`,
-        [itemIdsJson, itemIdsJson, itemIdsJson]
+        [itemIdsJson, itemIdsJson]
     );
     return new Map(rows.map(({ itemId, currentId }) => [itemId, currentId]));
 }
@@ -55,7 +49,7 @@ export async function backdateItems(
     const rowsJson = JSON.stringify(
         items.map(({ id, updatedAt }) => {
             const time = Math.min(updatedAt, transaction.time);
-            return [id, updatedAt, createClockValue(time, transaction.deviceId, null)];
+            return [id, updatedAt, createClockValue(time, transaction.replicaId, null)];
         })
     );
     await transaction.runStatement(
@@ -64,8 +58,8 @@ export async function backdateItems(
         [rowsJson]
     );
     await transaction.runStatement(
-        `INSERT INTO field_versions (record_type, record_id, field_group, rank, clock, is_pending)
-         SELECT record_type, record_id, field_group, rank, restored.value ->> 2, is_pending
+        `INSERT INTO field_versions (record_type, record_id, field_group, rank, clock)
+         SELECT record_type, record_id, field_group, rank, restored.value ->> 2
          FROM json_each(?) AS restored CROSS JOIN field_versions
          WHERE record_type = 'item' AND record_id = restored.value ->> 0
          ON CONFLICT DO UPDATE SET clock = excluded.clock`,
@@ -75,10 +69,7 @@ export async function backdateItems(
 
 /** Creates `topic` unless it exists, or the user has renamed, merged or deleted it here. */
 export async function restoreTopic(transaction: Transaction, topic: TopicRecord): Promise<void> {
-    const aliases = await selectValues(
-        transaction,
-        'SELECT topic_id AS value FROM topic_aliases WHERE name_key = ?',
-        [getLabelKey(topic.name)]
-    );
-    if (aliases.length === 0) await findOrCreateTopic(transaction, topic.name, topic.createdBy);
+    const successorId = await findTopicIdByFormerName(transaction, topic.name);
+    if (successorId === undefined)
+        await findOrCreateTopic(transaction, topic.name, topic.createdBy);
 }

@@ -3,12 +3,14 @@ import type { ItemColor } from '@/utils/item-colors';
 import type { ItemKind } from '@/utils/item-kinds';
 import { yieldWhenDue } from '@/utils/time-slicing';
 import { TITLE_SOURCES, type TitleSource } from './field-groups';
-import { SOURCE_RANKS, type WriteSource } from './field-versions';
+import { createVersionRow, SOURCE_RANKS, type WriteSource } from './field-versions';
 import { createClockValue } from './hybrid-clock';
 import { createTextFields } from './item-edits';
 import type { Attachment, Cover } from './item-types';
 import { enqueueJobs, JOB_PRIORITIES, JOB_TYPES, type JobPriority, type JobType } from './jobs';
 import { allocateSortKeys } from './sort-keys';
+import { insertItemRecords } from './sync/item-records';
+import { enqueueRecords } from './sync/pending-records';
 import { createTagRows, getTagFieldGroup, type NewTag } from './tags';
 import { findOrCreateTopic } from './topics';
 import { insertRows, type Transaction } from './transaction';
@@ -71,7 +73,8 @@ function getInitialRanks(item: NewItem): [fieldGroup: string, rank: number][] {
     if (item.topic) ranks.push(['topic', SOURCE_RANKS[item.topic.source]]);
     if (item.color) ranks.push(['color', 0]);
     if (item.isArchived) ranks.push(['archived', 0]);
-    if (item.deletedAt) ranks.push(['deleted', 0]);
+    // Saving a link outranks an earlier deletion of it on another device.
+    if (item.deletedAt || item.linkKey) ranks.push(['deleted', 0]);
     if (item.readingPosition) ranks.push(['reading', 0]);
     return ranks;
 }
@@ -163,7 +166,7 @@ async function insertTagAndVersionRows(
     transaction: Transaction,
     items: readonly NewItem[]
 ): Promise<void> {
-    const clock = createClockValue(transaction.time, transaction.deviceId, null);
+    const clock = createClockValue(transaction.time, transaction.replicaId, null);
     const tagRows = [];
     const versionRows = [];
     for (const item of items) {
@@ -173,14 +176,7 @@ async function insertTagAndVersionRows(
             ranks.push([getTagFieldGroup(tagRow.label_key), SOURCE_RANKS[tagRow.source]]);
         }
         for (const [fieldGroup, rank] of ranks) {
-            versionRows.push({
-                record_type: 'item',
-                record_id: item.id,
-                field_group: fieldGroup,
-                rank,
-                clock,
-                is_pending: true,
-            });
+            versionRows.push(createVersionRow('item', item.id, fieldGroup, { rank, clock }));
         }
         await yieldWhenDue();
     }
@@ -201,11 +197,13 @@ export async function insertItems(
     await insertTextRows(transaction, items);
     await insertAttachmentRows(transaction, items);
     await insertTagAndVersionRows(transaction, items);
+    await insertItemRecords(transaction, items);
+    await enqueueRecords(transaction, 'item', getIds(items), { includesTexts: true });
     for (const jobType of JOB_TYPES) {
         const jobItems = items.filter((item) => getFirstJobType(item) === jobType);
         await enqueueJobs(transaction, jobType, getIds(jobItems), priority);
     }
-    transaction.reportChange(['membership', 'search', 'pendingChanges'], getIds(items));
+    transaction.reportChange(['membership', 'search'], getIds(items));
 }
 
 function getIds(items: readonly NewItem[]): string[] {

@@ -3,9 +3,11 @@ import type { ItemColor } from '@/utils/item-colors';
 import { countWords } from '@/utils/word-count';
 import type { FieldValues, TitleSource } from './field-groups';
 import type { WriteSource } from './field-versions';
-import { writeItemFields } from './item-fields';
+import { readItemFields, writeItemFields } from './item-fields';
 import { updateSortKey } from './sort-keys';
-import { selectValues, type Transaction } from './transaction';
+import { recordUserEdit } from './sync/item-records';
+import { recordNoteEdit } from './sync/note-versions';
+import type { Transaction } from './transaction';
 
 /** A title with a higher-ranking source than `titleSource` stays. */
 export function setItemTitle(
@@ -17,18 +19,18 @@ export function setItemTitle(
     return writeItemFields(transaction, [itemId], 'title', { title, titleSource });
 }
 
+/** An empty `note` removes it. Only a note with the source `user` counts as a user edit. */
 export async function setItemNote(
     transaction: Transaction,
     itemId: string,
-    note: string
+    note: string,
+    source: WriteSource = 'user'
 ): Promise<void> {
-    const [noteBaseClock = null] = await selectValues(
-        transaction,
-        `SELECT clock AS value FROM field_versions
-         WHERE record_type = 'item' AND record_id = ? AND field_group = 'note'`,
-        [itemId]
-    );
-    await writeItemFields(transaction, [itemId], 'note', { note: note || null, noteBaseClock });
+    const [current] = await readItemFields(transaction, [itemId], 'note');
+    if (!current) return;
+    await writeItemFields(transaction, [itemId], 'note', { note: note || null });
+    await recordNoteEdit(transaction, itemId, current.note, note || null);
+    if (source === 'user') await recordUserEdit(transaction, [itemId]);
 }
 
 export async function createTextFields(

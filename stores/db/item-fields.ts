@@ -7,6 +7,8 @@ import {
     type FieldValues,
 } from './field-groups';
 import { recordFieldWrite } from './field-versions';
+import { recordAssignedTopics } from './sync/item-records';
+import { resolveItemTopics } from './sync/topic-records';
 import { IN_JSON_ARRAY, type RowReader, selectValues, type Transaction } from './transaction';
 
 const ID_COLUMNS = { items: 'id', item_texts: 'item_id' } as const;
@@ -38,7 +40,7 @@ export function readItemFields<Group extends FieldGroup>(
 }
 
 /** Sets the columns of one field group and reports the change. The caller records its version. */
-export async function updateItemColumns<Group extends FieldGroup>(
+async function updateItemColumns<Group extends FieldGroup>(
     transaction: Transaction,
     itemIds: readonly string[],
     group: Group,
@@ -75,6 +77,10 @@ export async function writeItemFields<Group extends FieldGroup>(
         recordIds: await filterExistingItemIds(transaction, itemIds),
         fieldGroup: group,
         rank: FIELD_GROUP_RULES[group].getRank?.(values) ?? 0,
+        isUserEdit: FIELD_GROUP_RULES[group].isUserEdit?.(values),
     });
     await updateItemColumns(transaction, acceptedIds, group, values);
+    if (group !== 'topic') return;
+    await recordAssignedTopics(transaction, acceptedIds);
+    await resolveItemTopics(transaction, acceptedIds);
 }

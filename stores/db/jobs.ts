@@ -63,7 +63,10 @@ export interface JobSelection {
     busyResources: readonly string[];
 }
 
-/** Returns the first due job of a type. The jobs of trashed items wait for a restore. */
+/**
+ * Returns the first due job of a type. The jobs of a trashed item wait for its restore, and those
+ * of an item from another device for its attachments.
+ */
 export async function findNextJob(
     reader: RowReader,
     { type, minimumPriority, time, busyResources }: JobSelection
@@ -72,7 +75,9 @@ export async function findNextJob(
         `SELECT jobs.id, item_id AS itemId, type, priority, resource, attempt_count AS attemptCount
          FROM jobs CROSS JOIN items ON items.id = item_id
          WHERE type = ? AND priority >= ? AND run_after <= ? AND resource NOT ${IN_JSON_ARRAY}
-            AND deleted_at IS NULL
+            AND deleted_at IS NULL AND NOT EXISTS (
+                SELECT 1 FROM media_files INDEXED BY media_files_by_item
+                WHERE media_files.item_id = items.id AND state = 'toDownload' AND is_original)
          ORDER BY priority DESC, jobs.id LIMIT 1`,
         [type, minimumPriority, time, JSON.stringify(busyResources)]
     );

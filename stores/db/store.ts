@@ -4,6 +4,7 @@ import type { Unsubscribe } from '@/services/subscription';
 import { createEmitter } from '@/utils/emitter';
 import { migrateDatabase } from './migrate';
 import { updateSearchIndex } from './search-index';
+import { loadReplicaId } from './sync/replica';
 import {
     type RowReader,
     runInTransaction,
@@ -26,10 +27,11 @@ export type StoreServices = Pick<Services, 'clock' | 'databaseFile' | 'device'>;
 
 /** Opens and migrates the database. Rejects with `NewerDatabaseError` for a newer version's. */
 export async function openStore({ clock, databaseFile, device }: StoreServices): Promise<Store> {
-    const deviceId = await device.getDeviceId();
     const database = await databaseFile.openDatabase();
+    let replicaId: string;
     try {
         await migrateDatabase(database);
+        replicaId = await loadReplicaId(database, device);
     } catch (error) {
         await database.close();
         throw error;
@@ -48,7 +50,7 @@ export async function openStore({ clock, databaseFile, device }: StoreServices):
             runInTransaction(database, async () => {
                 const transaction: Transaction = {
                     time: clock.getTime(),
-                    deviceId,
+                    replicaId,
                     createUuid: () => device.createUuid(),
                     getRows: (sql, parameters) => database.getRows(sql, parameters),
                     runStatement: (sql, parameters) => database.runStatement(sql, parameters),

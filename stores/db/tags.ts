@@ -44,7 +44,8 @@ export function createTagRows(itemId: string, tags: readonly NewTag[]): TagRow[]
 export async function writeTag(
     transaction: Transaction,
     itemIds: readonly string[],
-    { label, source, isRemoved = false }: NewTag
+    { label, source, isRemoved = false }: NewTag,
+    { isUserEdit } = { isUserEdit: source === 'user' }
 ): Promise<void> {
     const labelKey = getLabelKey(label);
     if (labelKey === '') return;
@@ -53,6 +54,7 @@ export async function writeTag(
         recordIds: await filterExistingItemIds(transaction, itemIds),
         fieldGroup: getTagFieldGroup(labelKey),
         rank: SOURCE_RANKS[source],
+        isUserEdit,
     });
     await transaction.runStatement(
         `INSERT INTO tags (item_id, label_key, label, source, is_removed, position)
@@ -67,6 +69,9 @@ export async function writeTag(
     transaction.reportChange(['tags', 'search'], acceptedIds);
 }
 
+/** A change of a tag throughout the library is no edit of its items, so it revives no purged one. */
+const LIBRARY_WIDE = { isUserEdit: false };
+
 function getTaggedItemIds(transaction: Transaction, label: string): Promise<string[]> {
     return selectValues(
         transaction,
@@ -78,7 +83,7 @@ function getTaggedItemIds(transaction: Transaction, label: string): Promise<stri
 /** Removes a tag from every item. */
 export async function deleteTag(transaction: Transaction, label: string): Promise<void> {
     const itemIds = await getTaggedItemIds(transaction, label);
-    await writeTag(transaction, itemIds, { label, source: 'user', isRemoved: true });
+    await writeTag(transaction, itemIds, { label, source: 'user', isRemoved: true }, LIBRARY_WIDE);
 }
 
 /** Renames a tag on every item. Renaming onto an existing tag merges the two. */
@@ -90,7 +95,12 @@ export async function renameTag(
     if (getLabelKey(newLabel) === '') throw new RangeError('newLabel is empty');
     const itemIds = await getTaggedItemIds(transaction, label);
     if (getLabelKey(label) !== getLabelKey(newLabel)) {
-        await writeTag(transaction, itemIds, { label, source: 'user', isRemoved: true });
+        await writeTag(
+            transaction,
+            itemIds,
+            { label, source: 'user', isRemoved: true },
+            LIBRARY_WIDE
+        );
     }
-    await writeTag(transaction, itemIds, { label: newLabel, source: 'user' });
+    await writeTag(transaction, itemIds, { label: newLabel, source: 'user' }, LIBRARY_WIDE);
 }

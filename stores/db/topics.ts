@@ -1,6 +1,7 @@
 import { cleanLabel, getLabelKey } from '@/utils/label-key';
 import { recordFieldWrite, SOURCE_RANKS, type WriteSource } from './field-versions';
-import { type RowReader, selectValues, type Transaction } from './transaction';
+import { refreshTopics } from './sync/topic-records';
+import { IN_JSON_ARRAY, type RowReader, selectValues, type Transaction } from './transaction';
 
 export interface Topic {
     id: string;
@@ -26,31 +27,27 @@ export async function findTopicByName(reader: RowReader, name: string): Promise<
 export async function resolveTopicId(reader: RowReader, topicId: string): Promise<string | null> {
     const [resolvedId = null] = await selectValues<string | null>(
         reader,
-        `SELECT id AS value FROM topics WHERE id = ?
-         UNION ALL SELECT successor_id FROM topic_aliases WHERE topic_id = ?`,
-        [topicId, topicId]
+        'SELECT resolved_id AS value FROM topic_records WHERE id = ?',
+        [topicId]
     );
     return resolvedId;
 }
 
-async function recordTopicWrite(
-    transaction: Transaction,
-    topicId: string,
-    fieldGroup: 'name' | 'successor',
-    source: WriteSource
-): Promise<void> {
-    await recordFieldWrite(transaction, {
-        recordType: 'topic',
-        recordIds: [topicId],
-        fieldGroup,
-        rank: SOURCE_RANKS[source],
-    });
-    const itemIds = await selectValues(
-        transaction,
-        'SELECT id AS value FROM items WHERE topic_id = ?',
-        [topicId]
+/**
+ * Returns the topic that took over from one called `name`: `null` after a deletion, and `undefined`
+ * when no topic has had that name.
+ */
+export async function findTopicIdByFormerName(
+    reader: RowReader,
+    name: string
+): Promise<string | null | undefined> {
+    const [topicId] = await selectValues<string | null>(
+        reader,
+        `SELECT resolved_id AS value FROM topic_records, json_each(name_keys_json) AS name_key
+         WHERE name_key.value = ? ORDER BY resolved_id IS NULL, topic_records.id LIMIT 1`,
+        [getLabelKey(name)]
     );
-    transaction.reportChange(['topics', 'search'], itemIds);
+    return topicId;
 }
 
 /**
@@ -69,11 +66,7 @@ export async function findOrCreateTopic(
     if (existingTopic) return existingTopic.id;
 
     if (source === 'auto') {
-        const [successorId] = await selectValues<string | null>(
-            transaction,
-            'SELECT successor_id AS value FROM topic_aliases WHERE name_key = ?',
-            [nameKey]
-        );
+        const successorId = await findTopicIdByFormerName(transaction, name);
         if (successorId !== undefined) return successorId;
     }
 
@@ -82,16 +75,38 @@ export async function findOrCreateTopic(
         'INSERT INTO topics (id, name, name_key, created_by) VALUES (?, ?, ?, ?)',
         [topicId, cleanLabel(name), nameKey, source]
     );
-    await recordTopicWrite(transaction, topicId, 'name', source);
+    await transaction.runStatement(
+        `INSERT INTO topic_records (id, name, created_by, name_keys_json, resolved_id, is_live)
+         SELECT id, name, created_by, json_array(name_key), id, 1 FROM topics WHERE id = ?`,
+        [topicId]
+    );
+    await recordFieldWrite(transaction, {
+        recordType: 'topic',
+        recordIds: [topicId],
+        fieldGroup: 'name',
+        rank: SOURCE_RANKS[source],
+    });
+    transaction.reportChange(['topics']);
     return topicId;
 }
 
-async function addAliasForCurrentName(transaction: Transaction, topicId: string): Promise<void> {
-    await transaction.runStatement(
-        `INSERT OR IGNORE INTO topic_aliases (topic_id, name_key, successor_id)
-         SELECT id, name_key, id FROM topics WHERE id = ?`,
+/**
+ * Versions a user's write to a topic, and returns the JSON array of the records to update. A topic
+ * has several when devices created the same name independently.
+ */
+async function recordTopicWrite(
+    transaction: Transaction,
+    topicId: string,
+    fieldGroup: 'name' | 'successor'
+): Promise<string> {
+    const recordIds = await selectValues(
+        transaction,
+        'SELECT id AS value FROM topic_records WHERE resolved_id = ? AND is_live',
         [topicId]
     );
+    const rank = SOURCE_RANKS.user;
+    await recordFieldWrite(transaction, { recordType: 'topic', recordIds, fieldGroup, rank });
+    return JSON.stringify(recordIds);
 }
 
 /** Rejects when another topic has `name`; `findTopicByName` tells, so that a merge can be offered. */
@@ -100,33 +115,35 @@ export async function renameTopic(
     topicId: string,
     name: string
 ): Promise<void> {
-    if (getLabelKey(name) === '') throw new RangeError('name is empty');
-    await addAliasForCurrentName(transaction, topicId);
-    await transaction.runStatement('UPDATE topics SET name = ?, name_key = ? WHERE id = ?', [
-        cleanLabel(name),
-        getLabelKey(name),
-        topicId,
-    ]);
-    await recordTopicWrite(transaction, topicId, 'name', 'user');
+    const nameKey = getLabelKey(name);
+    if (nameKey === '') throw new RangeError('name is empty');
+    const namesake = await findTopicByName(transaction, name);
+    if (namesake && namesake.id !== topicId) {
+        throw new RangeError(`name belongs to the topic ${namesake.id}`);
+    }
+    await transaction.runStatement(
+        `UPDATE topic_records SET name = ?, name_keys_json = (
+            SELECT json_group_array(value)
+            FROM (SELECT value FROM json_each(name_keys_json) UNION SELECT ?))
+         WHERE id ${IN_JSON_ARRAY}`,
+        [cleanLabel(name), nameKey, await recordTopicWrite(transaction, topicId, 'name')]
+    );
+    await refreshTopics(transaction);
 }
 
-/** Merges a topic into `successorId` or, with `null`, deletes it so that its items have no topic. */
+/**
+ * Merges a topic into `successorId` or, with `null`, deletes it so that its items have no topic.
+ * The items get no new versions: every device derives their topic from the successor.
+ */
 export async function removeTopic(
     transaction: Transaction,
     topicId: string,
     successorId: string | null
 ): Promise<void> {
     if (successorId === topicId) throw new RangeError(`successorId equals topicId ${topicId}`);
-    await addAliasForCurrentName(transaction, topicId);
-    await recordTopicWrite(transaction, topicId, 'successor', 'user');
     await transaction.runStatement(
-        'UPDATE topic_aliases SET successor_id = ? WHERE successor_id = ?',
-        [successorId, topicId]
+        `UPDATE topic_records SET successor_id = ? WHERE id ${IN_JSON_ARRAY}`,
+        [successorId, await recordTopicWrite(transaction, topicId, 'successor')]
     );
-    // The items get no new versions: every device derives their topic from the alias.
-    await transaction.runStatement('UPDATE items SET topic_id = ? WHERE topic_id = ?', [
-        successorId,
-        topicId,
-    ]);
-    await transaction.runStatement('DELETE FROM topics WHERE id = ?', [topicId]);
+    await refreshTopics(transaction);
 }

@@ -32,7 +32,8 @@ export interface StoreChange {
 export interface Transaction extends RowReader, Pick<Database, 'runStatement'> {
     /** The time at which the transaction began. */
     readonly time: number;
-    readonly deviceId: string;
+    /** Identifies this database as the author of versions and change files. */
+    readonly replicaId: string;
     createUuid(): string;
     /** Records what subscribers are told after the commit. The `search` scope reindexes `itemIds`. */
     reportChange(scopes: readonly ChangeScope[], itemIds?: readonly string[]): void;
@@ -57,20 +58,38 @@ export async function runInTransaction<Result>(
     }
 }
 
+type InsertedRow = Record<string, string | number | boolean | null>;
+
 /** Inserts `rows` with one statement. `statement` is the part up to the column list. */
 export async function insertRows(
     transaction: Pick<Database, 'runStatement'>,
     statement: string,
-    rows: readonly Record<string, string | number | boolean | null>[]
+    rows: readonly InsertedRow[],
+    conflictClause = ''
 ): Promise<void> {
     const [firstRow] = rows;
     if (!firstRow) return;
     const columns = Object.keys(firstRow);
     const values = columns.map((_, index) => `value ->> ${index}`);
     await transaction.runStatement(
-        `${statement} (${columns.join(', ')}) SELECT ${values.join(', ')} FROM jsonb_each(?)`,
+        `${statement} (${columns.join(', ')})
+         SELECT ${values.join(', ')} FROM jsonb_each(?) WHERE true ${conflictClause}`,
         [JSON.stringify(rows.map((row) => Object.values(row)))]
     );
+}
+
+/** Inserts `rows`, or updates the columns that they name where `keyColumn` is already in use. */
+export function upsertRows(
+    transaction: Pick<Database, 'runStatement'>,
+    table: string,
+    keyColumn: string,
+    rows: readonly InsertedRow[]
+): Promise<void> {
+    const assignments = Object.keys(rows[0] ?? {})
+        .filter((column) => column !== keyColumn)
+        .map((column) => `${column} = excluded.${column}`);
+    const conflictClause = `ON CONFLICT (${keyColumn}) DO UPDATE SET ${assignments.join(', ')}`;
+    return insertRows(transaction, `INSERT INTO ${table}`, rows, conflictClause);
 }
 
 /**

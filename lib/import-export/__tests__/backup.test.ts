@@ -6,6 +6,7 @@ import { startStoreMaintenance } from '@/lib/maintenance/store-maintenance';
 import { mergeEntitlement } from '@/stores/db/entitlement';
 import { moveItemsToTrash, setItemNote } from '@/stores/db/item-edits';
 import { purgeItems } from '@/stores/db/purge';
+import { getReplicaId } from '@/stores/db/sync/replica';
 import { insertTestItem } from '@/test/insert-test-item';
 import { getMediaPath } from '@/utils/media-paths';
 import {
@@ -59,12 +60,12 @@ test('holds neither the entitlement nor the device id', async () => {
     await library.store.write((transaction) =>
         mergeEntitlement(transaction, { receipts: { 'receipt-1': 'purchased' } })
     );
-    const deviceIdSuffix = (await library.services.device.getDeviceId()).slice(-12);
+    const replicaId = await getReplicaId(library.store);
 
     const entries = unzipSync(await exportContent(library, 'zip'));
 
     const text = Buffer.concat(Object.values(entries)).toString();
-    expect(text).not.toMatch(new RegExp(`receipt-1|${deviceIdSuffix}`));
+    expect(text).not.toMatch(new RegExp(`receipt-1|${replicaId}`));
 });
 
 test('counts the files that are not on this device', async () => {

@@ -1,20 +1,12 @@
 /** Times are milliseconds since the Unix epoch. Paths are relative to the app's file store. */
 export const CREATE_LIBRARY = `
+-- Derived from topic_records.
 CREATE TABLE topics (
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL,
     name_key TEXT NOT NULL UNIQUE,
     created_by TEXT NOT NULL
 );
-
--- A former name of a renamed, merged or deleted topic. successor_id is NULL after a deletion.
-CREATE TABLE topic_aliases (
-    topic_id TEXT NOT NULL,
-    name_key TEXT NOT NULL,
-    successor_id TEXT,
-    PRIMARY KEY (topic_id, name_key)
-) WITHOUT ROWID;
-CREATE INDEX topic_aliases_by_name ON topic_aliases (name_key);
 
 CREATE TABLE items (
     id TEXT PRIMARY KEY,
@@ -25,6 +17,7 @@ CREATE TABLE items (
     created_at INTEGER NOT NULL,
     last_saved_at INTEGER NOT NULL,
     updated_at INTEGER NOT NULL,
+    -- By this device's clock: for another device's deletion, the time of its arrival.
     deleted_at INTEGER,
     is_archived INTEGER NOT NULL DEFAULT 0,
     color TEXT,
@@ -43,12 +36,11 @@ CREATE TABLE items (
     title TEXT NOT NULL,
     title_source TEXT NOT NULL,
     url TEXT,
+    -- Never changes, because a link's sync key is derived from it.
     link_key TEXT,
     site_name TEXT,
     developer TEXT,
     community TEXT,
-    -- The clock value of the version that the note was edited from.
-    note_base_clock TEXT,
     note TEXT
 );
 CREATE UNIQUE INDEX items_by_link_key ON items (link_key) WHERE link_key IS NOT NULL;
@@ -112,20 +104,42 @@ CREATE TABLE entitlement (
     receipts_json TEXT NOT NULL
 );
 
--- The version of each synced field group. clock ends with the id of the author device.
+-- The version of each synced field group. clock ends with the id of the author replica.
 CREATE TABLE field_versions (
     record_type TEXT NOT NULL,
     record_id TEXT NOT NULL,
     field_group TEXT NOT NULL,
     rank INTEGER NOT NULL,
     clock TEXT NOT NULL,
-    is_pending INTEGER NOT NULL,
     PRIMARY KEY (record_type, record_id, field_group)
 ) WITHOUT ROWID;
-CREATE INDEX pending_changes ON field_versions (record_type, record_id) WHERE is_pending = 1;
 
-CREATE TABLE item_tombstones (item_id TEXT PRIMARY KEY, clock TEXT NOT NULL) WITHOUT ROWID;
-CREATE TABLE item_aliases (item_id TEXT PRIMARY KEY, survivor_id TEXT NOT NULL) WITHOUT ROWID;
+-- One row per item, which stays as its tombstone after a purge.
+CREATE TABLE item_records (
+    sync_key TEXT PRIMARY KEY,
+    item_id TEXT UNIQUE,
+    -- Version vectors: the user's edits of the item, and those that its purges had seen.
+    edits_json TEXT,
+    purged_edits_json TEXT,
+    trash_clock TEXT,
+    -- The synced value behind items.topic_id. It may name a merged, deleted or missing topic.
+    assigned_topic_id TEXT,
+    note_versions_json TEXT
+);
+CREATE INDEX item_records_by_topic ON item_records (assigned_topic_id)
+    WHERE assigned_topic_id IS NOT NULL;
+
+-- Every topic that any device has created, merged and deleted ones included.
+CREATE TABLE topic_records (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    created_by TEXT NOT NULL,
+    name_keys_json TEXT NOT NULL,
+    successor_id TEXT,
+    -- Derived: the row of topics that holds the items, and whether this record still names it.
+    resolved_id TEXT,
+    is_live INTEGER NOT NULL DEFAULT 0
+) WITHOUT ROWID;
 
 -- heading holds title, tags and topic; body holds everything else that is searched.
 CREATE VIRTUAL TABLE item_search USING fts5 (
@@ -149,6 +163,58 @@ CREATE TABLE jobs (
 );
 CREATE INDEX jobs_by_priority ON jobs (type, priority DESC, id, run_after, resource);
 CREATE INDEX delayed_jobs ON jobs (run_after) WHERE run_after > 0;
+
+CREATE TABLE replica (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    device_id TEXT NOT NULL,
+    replica_id TEXT NOT NULL,
+    edit_number INTEGER NOT NULL
+);
+
+CREATE TABLE pending_records (
+    id INTEGER PRIMARY KEY,
+    record_type TEXT NOT NULL,
+    record_key TEXT NOT NULL,
+    includes_texts INTEGER NOT NULL,
+    revision INTEGER NOT NULL DEFAULT 0,
+    UNIQUE (record_type, record_key)
+);
+
+-- The sync cursor. The counts are set for the files that this database has uploaded.
+CREATE TABLE change_files (
+    id INTEGER PRIMARY KEY,
+    name TEXT NOT NULL UNIQUE,
+    is_confirmed INTEGER NOT NULL DEFAULT 1,
+    byte_count INTEGER NOT NULL DEFAULT 0,
+    record_count INTEGER NOT NULL DEFAULT 0,
+    current_count INTEGER NOT NULL DEFAULT 0,
+    has_purged_content INTEGER NOT NULL DEFAULT 0
+);
+
+CREATE TABLE uploaded_records (
+    record_type TEXT NOT NULL,
+    record_key TEXT NOT NULL,
+    file_id INTEGER NOT NULL REFERENCES change_files ON DELETE CASCADE,
+    includes_texts INTEGER NOT NULL,
+    is_current INTEGER NOT NULL DEFAULT 1,
+    PRIMARY KEY (record_type, record_key, file_id)
+) WITHOUT ROWID;
+CREATE INDEX uploaded_records_by_file ON uploaded_records (file_id);
+
+-- name is the file's name in the cloud. A row without an item is to be deleted from the cloud.
+CREATE TABLE media_files (
+    name TEXT PRIMARY KEY,
+    item_id TEXT REFERENCES items ON DELETE SET NULL,
+    path TEXT NOT NULL,
+    is_original INTEGER NOT NULL,
+    saved_at INTEGER NOT NULL,
+    state TEXT NOT NULL,
+    attempt_count INTEGER NOT NULL DEFAULT 0,
+    retry_time INTEGER NOT NULL DEFAULT 0
+);
+CREATE INDEX media_files_by_item ON media_files (item_id);
+CREATE INDEX queued_media_files ON media_files (state, is_original, retry_time, saved_at DESC)
+    WHERE state <> 'synced' AND item_id IS NOT NULL;
 
 CREATE TABLE imported_inbox_entries (entry_id TEXT PRIMARY KEY) WITHOUT ROWID;
 CREATE TABLE unreferenced_files (path TEXT PRIMARY KEY, is_reserved INTEGER NOT NULL) WITHOUT ROWID;

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Item } from '@/stores/db/item-types';
+import { ItemFacts } from './item-facts';
+import { ItemTags } from './item-tags';
+import { NoteField } from './note-field';
+import { PageStatusNotice } from './page-status-notice';
+import { RecognizedText } from './recognized-text';
+import { TitleField } from './title-field';
+import { TopicAndColor } from './topic-and-color';
+
+/** The details column. A section that does not apply to `item` renders nothing. */
+export function ItemDetails({ item }: { item: Item }): ReactElement {
+    return (
+        <View className="gap-3.5">
+            <View className="gap-1.5">
+                <TitleField item={item} />
+                <ItemFacts item={item} />
+                <TopicAndColor item={item} />
+                <ItemTags item={item} />
+            </View>
+            <PageStatusNotice item={item} />
+            <RecognizedText item={item} />
+            <NoteField item={item} />
+        </View>
+    );
+}

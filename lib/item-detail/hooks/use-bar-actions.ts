@@ -1,0 +1,46 @@
+import compact from 'lodash/compact';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Maximize from 'lucide-react-native/icons/maximize-2';
+import Play from 'lucide-react-native/icons/play';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useTranslation } from 'react-i18next';
+import type { Action } from '@/components/ui/action-sheet';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useBulkEdit } from '@/hooks/use-bulk-edit';
+import type { Item } from '@/stores/db/item-types';
+import { useOpenOriginal } from './use-open-original';
+
+/** Returns the actions of the bar at the bottom of an item. */
+export function useBarActions(item: Item, openViewer: () => void): Action[] {
+    const { t } = useTranslation(['item-detail', 'common']);
+    const navigation = useAppNavigation();
+    const editItems = useBulkEdit();
+    const openOriginal = useOpenOriginal(item);
+    const isVideo = item.kind === 'video';
+
+    function toggleArchived(): void {
+        void editItems([item.id], { type: 'archive', isArchived: !item.isArchived });
+    }
+
+    async function deleteItem(): Promise<void> {
+        const isDeleted = await editItems([item.id], { type: 'trash', isInTrash: true });
+        if (isDeleted && navigation.isFocused()) navigation.goBack();
+    }
+
+    return compact([
+        item.url && { label: t('actions.openOriginal'), icon: ExternalLink, onPress: openOriginal },
+        item.attachments.length > 0 && {
+            label: t(isVideo ? 'actions.play' : 'actions.fullScreen'),
+            icon: isVideo ? Play : Maximize,
+            onPress: openViewer,
+        },
+        {
+            label: t(item.isArchived ? 'actions.unarchive' : 'actions.archive'),
+            icon: item.isArchived ? ArchiveRestore : Archive,
+            onPress: toggleArchived,
+        },
+        { label: t('common:actions.delete'), icon: Trash, isDestructive: true, onPress: deleteItem },
+    ]);
+}

@@ -5,8 +5,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useIsFileDownloaded } from '@/hooks/use-is-file-downloaded';
 import { useServices } from '@/hooks/use-services';
-import { useStoreQuery } from '@/hooks/use-store-query';
 import { Icon } from './ui/icon';
 import { Text } from './ui/text';
 
@@ -37,13 +37,8 @@ function FileImage({ path, ...props }: ImageProps & { path: string }): ReactElem
 /** Stands in for an image that failed to load, and loads it once more when its file exists. */
 function MissingImage({ fallback = 'message', ...props }: LocalImageProps): ReactElement {
     const { t } = useTranslation('library');
-    const { fileStore } = useServices();
     const [isUnreadable, setIsUnreadable] = useState(false);
-    const { data: isDownloaded } = useStoreQuery({
-        key: ['isFileDownloaded', props.path],
-        read: async () => (await fileStore.getByteCount(props.path)) !== null,
-        scopes: ['files'],
-    });
+    const isDownloaded = useIsFileDownloaded(props.path);
 
     if (isDownloaded && !isUnreadable) {
         return <FileImage {...props} onError={() => setIsUnreadable(true)} />;

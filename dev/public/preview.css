@@ -67,6 +67,11 @@ body,
     outline: none;
 }
 
+/* A phone's multiline text field grows with its text. */
+.device-frame textarea {
+    field-sizing: content;
+}
+
 /* `difference` keeps the bars legible over any screen. */
 .status-bar,
 .home-indicator {

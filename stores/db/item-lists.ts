@@ -137,6 +137,61 @@ export async function getItemIds(reader: RowReader, filter: ItemFilter): Promise
     return itemIds;
 }
 
+export interface NeighborIds {
+    previousIds: string[];
+    nextIds: string[];
+}
+
+/**
+ * Returns up to `limit` ids on each side of `itemId`, in list order. An item that is not in the list
+ * is positioned by its sort key in the first section. The cost does not depend on the position.
+ */
+export async function getNeighborIds(
+    reader: RowReader,
+    filter: ItemFilter,
+    itemId: string,
+    limit: number
+): Promise<NeighborIds> {
+    const keySql = 'SELECT sort_key AS value FROM items WHERE id = ?';
+    const [itemKey] = await selectValues<number>(reader, keySql, [itemId]);
+    if (itemKey === undefined) return { previousIds: [], nextIds: [] };
+
+    function selectIds(
+        section: ListSection,
+        operator: '<' | '=' | '>',
+        key: number
+    ): Promise<string[]> {
+        const { source, parameters, sortColumn } = section;
+        return selectValues(
+            reader,
+            `SELECT items.id AS value ${source} AND ${sortColumn} ${operator} CAST(? AS INTEGER)
+             ORDER BY ${sortColumn} ${operator === '>' ? 'ASC' : 'DESC'} LIMIT ?`,
+            [...parameters, key, limit]
+        );
+    }
+
+    const sections = createSections(filter);
+    const matches = await Promise.all(sections.map((section) => selectIds(section, '=', itemKey)));
+    const itemSectionIndex = Math.max(
+        0,
+        matches.findIndex((ids) => ids.length > 0)
+    );
+    const previousIds: string[] = [];
+    const nextIds: string[] = [];
+    for (const [index, section] of sections.entries()) {
+        const isItemSection = index === itemSectionIndex;
+        if (index <= itemSectionIndex) {
+            const ids = await selectIds(section, '>', isItemSection ? itemKey : -1);
+            previousIds.push(...ids.reverse());
+        }
+        if (index >= itemSectionIndex) {
+            const ids = await selectIds(section, '<', isItemSection ? itemKey : LIST_START.sortKey);
+            nextIds.push(...ids);
+        }
+    }
+    return { previousIds: previousIds.slice(-limit), nextIds: nextIds.slice(0, limit) };
+}
+
 export interface MatchCounts {
     unarchivedCount: number;
     archivedCount: number;

@@ -6,7 +6,10 @@ import { useIsLocked } from '@/hooks/use-is-locked';
 import type { TextDraft } from '@/lib/item-detail/hooks/use-text-draft';
 
 /** An input that grows with its text. After the trial, focusing it opens the paywall instead. */
-export function DraftInput({ draft, ...props }: TextInputProps & { draft: TextDraft }): ReactElement {
+export function DraftInput({
+    draft,
+    ...props
+}: TextInputProps & { draft: TextDraft }): ReactElement {
     const inputRef = useRef<TextInputInstance>(null);
     const runAction = useAction();
     const isLocked = useIsLocked();

@@ -40,13 +40,22 @@ export function ItemHeader(props: ItemHeaderProps): ReactElement {
         <HeaderRow>
             <BackButton variant={mediaOverlap === 'none' ? 'secondary' : 'overMedia'} />
             <View aria-hidden pointerEvents="none" className="flex-1 px-2">
-                <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+                <Text
+                    variant="heading"
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                >
                     {title}
                 </Text>
             </View>
             {isWideWindow &&
                 stepActions.map((action) => <IconButton key={action.label} {...action} />)}
-            <IconButton icon={Share} variant={variant} label={t('actions.share')} onPress={onShare} />
+            <IconButton
+                icon={Share}
+                variant={variant}
+                label={t('actions.share')}
+                onPress={onShare}
+            />
             {sheetActions.length > 0 && (
                 <IconButton
                     icon={Ellipsis}

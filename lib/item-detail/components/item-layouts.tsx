@@ -77,7 +77,9 @@ export function StackedLayout(props: ItemLayoutProps): ReactElement {
                 {...headerActions}
             />
             <HeaderBackground height={headerHeight} isVisible={isBarVisible} />
-            <DetailScrollView onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}>
+            <DetailScrollView
+                onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
+            >
                 <View style={{ height: bannerHeight }}>{media}</View>
                 <View className="w-full max-w-readable gap-4 self-center px-4 pb-6">
                     {item.kind === 'text' && (
@@ -111,7 +113,10 @@ export function SideBySideLayout(props: ItemLayoutProps): ReactElement {
                     </DetailScrollView>
                 </View>
             )}
-            <View className="border-s border-border" style={{ width: DETAILS_COLUMN_WIDTH, paddingTop }}>
+            <View
+                className="border-s border-border"
+                style={{ width: DETAILS_COLUMN_WIDTH, paddingTop }}
+            >
                 <DetailScrollView>
                     <View className="px-6 pb-6 pt-2">{details}</View>
                 </DetailScrollView>

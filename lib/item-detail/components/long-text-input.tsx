@@ -46,7 +46,6 @@ export function LongTextInput(props: LongTextInputProps): ReactElement {
         <>
             {parts.slice(0, visiblePartCount).map((part, index) => (
                 <DraftInput
-                    // biome-ignore lint/suspicious/noArrayIndexKey: a part's identity is its index.
                     key={index}
                     draft={draft}
                     aria-label={

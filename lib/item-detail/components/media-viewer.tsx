@@ -80,7 +80,11 @@ function ViewerContent(props: MediaViewerProps): ReactElement {
                 />
                 {attachments.length > 1 && (
                     <View className="rounded-full bg-black/55 px-3 py-1.5">
-                        <Text variant="label" color="white" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+                        <Text
+                            variant="label"
+                            color="white"
+                            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                        >
                             {t('media.position', {
                                 number: pictureIndex + 1,
                                 total: attachments.length,

@@ -19,7 +19,11 @@ export function PageIndicator({ pageIndex, pageCount }: PageIndicatorProps): Rea
         <View aria-hidden pointerEvents="none" className="absolute inset-x-0 bottom-2 items-center">
             <View className="flex-row gap-1.5 rounded-full bg-black/55 px-2 py-1">
                 {pageCount > MAX_DOT_COUNT ? (
-                    <Text variant="caption" color="white" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+                    <Text
+                        variant="caption"
+                        color="white"
+                        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                    >
                         {t('media.position', { number: pageIndex + 1, total: pageCount })}
                     </Text>
                 ) : (

@@ -31,15 +31,22 @@ export function PageStatusNotice({ item }: { item: Item }): ReactElement | null 
     const state = isOffline && item.pageStatus !== 'gone' ? 'offline' : item.pageStatus;
 
     function retry(): void {
-        void runAction((store) => store.write((transaction) => retryPageFetch(transaction, item.id)), {
-            isAllowedWhenLocked: true,
-        });
+        void runAction(
+            (store) => store.write((transaction) => retryPageFetch(transaction, item.id)),
+            {
+                isAllowedWhenLocked: true,
+            }
+        );
     }
 
     return (
         <View aria-live="polite" className="flex-row gap-3 rounded-card bg-fill p-3.5">
             <View className="h-5 w-5">
-                {state === 'pending' ? <Spinner /> : <Icon icon={STATE_ICONS[state]} color="muted" />}
+                {state === 'pending' ? (
+                    <Spinner />
+                ) : (
+                    <Icon icon={STATE_ICONS[state]} color="muted" />
+                )}
             </View>
             <View className="flex-1 gap-0.5">
                 <Text className="font-semibold">{t(`pageStatus.${state}.title`)}</Text>

@@ -53,5 +53,6 @@ export function PicturePager({
                 })}
         </View>
     ));
-    return pages.length === 1 ? <>{pages}</> : <Pager {...pagerProps}>{pages}</Pager>;
+    if (pages.length === 1) return <View className="flex-1">{pages}</View>;
+    return <Pager {...pagerProps}>{pages}</Pager>;
 }

@@ -14,7 +14,13 @@ import type { Item } from '@/stores/db/item-types';
 function SelectableText({ text }: { text: string }): ReactElement {
     if (Platform.OS === 'ios') {
         return (
-            <TextInput readOnly multiline scrollEnabled={false} value={text} className="text-body" />
+            <TextInput
+                readOnly
+                multiline
+                scrollEnabled={false}
+                value={text}
+                className="text-body"
+            />
         );
     }
     return <Text selectable>{text}</Text>;

@@ -28,7 +28,8 @@ function FilePlayer({ path }: { path: string }): ReactElement {
     const { status } = useEvent(player, 'statusChange', { status: player.status });
     useEffect(() => player.play(), [player]);
 
-    if (status === 'error') return <VideoMessage icon={VideoOff} message={t('media.videoFailed')} />;
+    if (status === 'error')
+        return <VideoMessage icon={VideoOff} message={t('media.videoFailed')} />;
     return (
         <VideoView
             testID="video-player"
@@ -44,6 +45,7 @@ export function VideoPlayer({ path }: { path: string }): ReactElement | null {
     const { t } = useTranslation('item-detail');
     const isDownloaded = useIsFileDownloaded(path);
     if (isDownloaded === undefined) return null;
-    if (!isDownloaded) return <VideoMessage icon={CloudDownload} message={t('media.notDownloaded')} />;
+    if (!isDownloaded)
+        return <VideoMessage icon={CloudDownload} message={t('media.notDownloaded')} />;
     return <FilePlayer path={path} />;
 }

@@ -41,6 +41,11 @@ export function useBarActions(item: Item, openViewer: () => void): Action[] {
             icon: item.isArchived ? ArchiveRestore : Archive,
             onPress: toggleArchived,
         },
-        { label: t('common:actions.delete'), icon: Trash, isDestructive: true, onPress: deleteItem },
+        {
+            label: t('common:actions.delete'),
+            icon: Trash,
+            isDestructive: true,
+            onPress: deleteItem,
+        },
     ]);
 }

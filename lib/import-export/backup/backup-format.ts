@@ -17,7 +17,7 @@ export const manifestSchema = z.object({ format: z.literal(BACKUP_FORMAT), versi
 
 const id = z.string().regex(/^[\w-]{1,64}$/);
 /** A restore builds its paths from the item's id and this pattern's last segment only. */
-const mediaPath = z.string().regex(/^items\/[\w-]{1,64}\/\w[\w.-]{0,127}$/);
+const mediaPath = z.string().regex(/^(\w[\w.-]{0,127}\/){1,4}\w[\w.-]{0,127}$/);
 const text = z.string().nullable();
 const time = z.int().min(0).max(Date.UTC(9999, 0));
 const pixelCount = z.number().nonnegative();

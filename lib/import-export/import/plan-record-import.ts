@@ -48,10 +48,17 @@ async function findSavedItemIds(
     );
 }
 
+/**
+ * Consecutive ids land on the same pages of every index on the item id. With random ones, each
+ * commit rewrites hundreds of pages, and a large import takes several times as long.
+ */
+function createSequentialUuid(baseUuid: string, index: number): string {
+    return baseUuid.slice(0, -8) + index.toString(16).padStart(8, '0');
+}
+
 async function createItem(
-    { device }: TransferContext['services'],
     record: ImportRecord,
-    createdAt: number
+    fields: Pick<NewItem, 'id' | 'createdAt' | 'language'>
 ): Promise<NewItem> {
     const linkUrl = record.linkKey ? record.url : null;
     const articleHtml = record.articleHtml?.slice(0, LIMITS.pageByteCount);
@@ -59,13 +66,11 @@ async function createItem(
     const placeholderTitle = linkUrl ?? createTextTitle(record.text ?? '');
     const title = record.title ?? placeholderTitle;
     return {
-        id: device.createUuid(),
+        ...fields,
         kind: linkUrl ? getLinkKind(linkUrl) : 'text',
         title,
         // The user may have edited the title, and today's page may be a parked domain.
         titleSource: title === placeholderTitle ? 'placeholder' : 'user',
-        language: device.getLanguageTags()[0] ?? 'en',
-        createdAt,
         url: record.url,
         linkKey: record.linkKey,
         bodyText: record.text ?? article?.text,
@@ -92,13 +97,16 @@ async function* importRecords(
     yield { ...report };
     const idsByText = await getItemIdsByText(store);
     const startTime = services.clock.getTime();
+    const [language = 'en'] = services.device.getLanguageTags();
+    const baseUuid = services.device.createUuid();
     let recordIndex = 0;
     for await (const batch of batchRecords(records)) {
         const items: NewItem[] = [];
         for (const record of batch) {
             // Undated rows keep their file order. A future date would stay above every new save.
-            const createdAt = Math.min(record.savedAt ?? startTime - recordIndex++, startTime);
-            items.push(await createItem(services, record, createdAt));
+            const createdAt = Math.min(record.savedAt ?? startTime - recordIndex, startTime);
+            const id = createSequentialUuid(baseUuid, recordIndex++);
+            items.push(await createItem(record, { id, createdAt, language }));
             await yieldWhenDue();
         }
         signal?.throwIfAborted();

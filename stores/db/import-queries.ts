@@ -70,6 +70,6 @@ export async function backdateItems(
 /** Creates `topic` unless it exists, or the user has renamed, merged or deleted it here. */
 export async function restoreTopic(transaction: Transaction, topic: TopicRecord): Promise<void> {
     const successorId = await findTopicIdByFormerName(transaction, topic.name);
-    if (successorId === undefined)
-        await findOrCreateTopic(transaction, topic.name, topic.createdBy);
+    if (successorId !== undefined) return;
+    await findOrCreateTopic(transaction, topic.name, topic.createdBy);
 }

@@ -1,3 +1,4 @@
+import { MAX_BATCH_ITEM_COUNT } from '@/lib/import-export/import/import-plan';
 import { createTransfers } from '@/lib/import-export/transfers';
 import { insertTestItem } from '@/test/insert-test-item';
 import { LIMITS } from '@/utils/limits';
@@ -10,16 +11,17 @@ async function openTransfers() {
 
 test('cancelling keeps the committed batches and reports them', async () => {
     const { importController, services, store } = await openTransfers();
-    await importController.openFile(await createPickedFile(services, createUrlList(250)));
+    const urlList = createUrlList(2 * MAX_BATCH_ITEM_COUNT);
+    await importController.openFile(await createPickedFile(services, urlList));
     store.subscribe(({ scopes }) => scopes.has('membership') && importController.cancelImport());
 
     await importController.startImport();
 
     expect(importController.getState()).toMatchObject({
         isCancelled: true,
-        report: { addedCount: 100 },
+        report: { addedCount: MAX_BATCH_ITEM_COUNT },
     });
-    expect(await readAllItems({ store })).toHaveLength(100);
+    expect(await readAllItems({ store })).toHaveLength(MAX_BATCH_ITEM_COUNT);
 });
 
 test('a save goes through while an import is running', async () => {

@@ -37,7 +37,8 @@ export interface ImportPlan {
 
 export const SAMPLE_ITEM_COUNT = 3;
 const MAX_LABEL_LENGTH = 200;
-const MAX_BATCH_ITEM_COUNT = 100;
+/** The most that a write adds to the search index at once. */
+export const MAX_BATCH_ITEM_COUNT = 250;
 /** Keeps the JSON of a batch small enough to build within a frame. */
 const MAX_BATCH_TEXT_LENGTH = 200_000;
 

@@ -50,7 +50,7 @@ async function findSavedItemIds(
 
 /**
  * Consecutive ids land on the same pages of every index on the item id. With random ones, each
- * commit rewrites hundreds of pages, and a large import takes several times as long.
+ * commit rewrites hundreds of pages more.
  */
 function createSequentialUuid(baseUuid: string, index: number): string {
     return baseUuid.slice(0, -8) + index.toString(16).padStart(8, '0');

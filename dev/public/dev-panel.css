@@ -67,6 +67,10 @@
     resize: none;
 }
 
+.dev-panel .panel-row input[type="file"] {
+    width: 210px;
+}
+
 .dev-panel button {
     font-family: var(--bold-font);
     white-space: nowrap;

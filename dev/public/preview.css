@@ -72,17 +72,17 @@ body,
     field-sizing: content;
 }
 
-/* `difference` keeps the bars legible over any screen. */
 .status-bar,
 .home-indicator {
     position: absolute;
     z-index: 1000;
-    color: #ffffff;
-    mix-blend-mode: difference;
     pointer-events: none;
 }
 
+/* `difference` keeps the text legible over any screen. */
 .status-bar {
+    color: #ffffff;
+    mix-blend-mode: difference;
     inset: 0 0 auto;
     padding: 0 30px 0 38px;
     display: flex;
@@ -101,7 +101,7 @@ body,
     inset: auto calc(50% - 67px) 8px;
     height: 5px;
     border-radius: 3px;
-    background: currentColor;
+    background: var(--text);
 }
 
 .pager {

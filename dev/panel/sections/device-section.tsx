@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { SettingSelect } from '@/dev/panel/setting-select';
 import type { PreviewControls } from '@/dev/preview-controls';
+import { CATALOGS } from '@/locales/catalogs';
 
-const LANGUAGE_TAGS = ['en', 'de', 'es', 'fr', 'ja', 'ar'];
+const LANGUAGE_TAGS = Object.keys(CATALOGS);
 const languageNames = new Intl.DisplayNames('en', { type: 'language' });
 
 export function DeviceSection({ controls }: { controls: PreviewControls }): ReactElement {

@@ -9,7 +9,7 @@ export const VIDEO_ITEMS: SampleItem[] = [
         siteName: 'Reel',
         pictures: ['paintStrokes'],
         topic: 'Design',
-        tags: ['painting', 'color theory', 'gouache'],
+        tags: ['painting', 'color theory', 'art'],
     },
     {
         kind: 'video',

@@ -17,6 +17,7 @@ export function createApp(services: Services): ComponentType {
     return function App(): ReactElement {
         return (
             <WindowRoot device={services.device}>
+                <services.pageRenderer.Host />
                 <RuntimeGate services={services}>
                     <AppNavigation />
                     <ToastHost />

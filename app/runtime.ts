@@ -4,6 +4,7 @@ import { type InboxImporter, startInboxImporter } from '@/lib/capture/inbox-impo
 import { createTransfers, type Transfers } from '@/lib/import-export/transfers';
 import { type JobRunner, startJobRunner } from '@/lib/jobs/job-runner';
 import { startStoreMaintenance } from '@/lib/maintenance/store-maintenance';
+import { createPageJobHandler } from '@/lib/page-loading/page-job';
 import type { Services } from '@/services/services';
 import { openStore, type Store } from '@/stores/db/store';
 
@@ -24,7 +25,9 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     const store = await openStore(services);
     const maintenance = startStoreMaintenance(services.fileStore, store);
     const queryCache = startQueryCache(store);
-    const jobRunner = startJobRunner(services, store, {});
+    const jobRunner = startJobRunner(services, store, {
+        page: createPageJobHandler({ services, store }),
+    });
     const inboxImporter = startInboxImporter(services, store);
     const transfers = createTransfers({ services, store });
 

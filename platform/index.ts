@@ -12,6 +12,7 @@ import { createFileStore } from './file-store';
 import { imageProcessor } from './image-processor';
 import { createNetworkMonitor } from './network-monitor';
 import { createPageFetcher } from './page-fetcher';
+import { createPageRenderer } from './page-renderer/page-renderer';
 import { Pager } from './pager';
 import { createShareInbox } from './share-inbox';
 import { createSyncStore } from './sync-store';
@@ -35,6 +36,7 @@ export function createPlatformServices(): Services {
             'User-Agent': `Mozilla/5.0 (compatible; Bowerbird/${device.appVersion})`,
             'Accept-Language': device.getLanguageTags().join(', '),
         }),
+        pageRenderer: createPageRenderer(),
         Pager,
         shareInbox: createShareInbox(),
         syncStore: createSyncStore(fileStore, systemClock),

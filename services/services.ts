@@ -9,6 +9,7 @@ import type { FileStore } from './file-store';
 import type { ImageProcessor } from './image-processor';
 import type { NetworkMonitor } from './network-monitor';
 import type { PageFetcher } from './page-fetcher';
+import type { PageRenderer } from './page-renderer';
 import type { Pager } from './pager';
 import type { ShareInbox } from './share-inbox';
 import type { SyncStore } from './sync-store';
@@ -26,6 +27,7 @@ export interface Services {
     imageProcessor: ImageProcessor;
     networkMonitor: NetworkMonitor;
     pageFetcher: PageFetcher;
+    pageRenderer: PageRenderer;
     Pager: Pager;
     shareInbox: ShareInbox;
     syncStore: SyncStore;

@@ -12,6 +12,7 @@ import { createFakeExternalApps } from './fakes/external-apps';
 import { createFakeFilePicker } from './fakes/file-picker';
 import { createFakeNetworkMonitor } from './fakes/network-monitor';
 import { createFakePageFetcher } from './fakes/page-fetcher';
+import { createFakePageRenderer } from './fakes/page-renderer';
 import { createFakeShareInbox } from './fakes/share-inbox';
 import { createFakeCloud, createFakeSyncStore } from './fakes/sync-store';
 
@@ -36,6 +37,7 @@ export function createTestServices({ cloud = createFakeCloud() } = {}) {
         imageProcessor: createNodeImageProcessor(),
         networkMonitor,
         pageFetcher: createFakePageFetcher(networkMonitor),
+        pageRenderer: createFakePageRenderer(),
         shareInbox: createFakeShareInbox(createNodeFileStore(join(directory, 'shared'))),
         syncStore: createFakeSyncStore({ fileStore, cloud, clock }),
     };

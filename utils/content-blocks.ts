@@ -1,4 +1,9 @@
+import chunk from 'lodash/chunk';
 import { z } from 'zod';
+import { yieldWhenDue } from './time-slicing';
+
+/** The number of blocks that are serialized or parsed in one step. */
+export const BLOCK_BATCH_SIZE = 100;
 
 /** A run of inline text with one formatting. */
 const textSpanSchema = z.object({
@@ -28,3 +33,13 @@ export const contentBlockSchema = z.discriminatedUnion('type', [
 
 export type TextSpan = z.infer<typeof textSpanSchema>;
 export type ContentBlock = z.infer<typeof contentBlockSchema>;
+
+/** Returns the same text as `JSON.stringify(blocks)`, without stalling the UI on a long page. */
+export async function serializeBlocks(blocks: readonly ContentBlock[]): Promise<string> {
+    const parts: string[] = [];
+    for (const batch of chunk(blocks, BLOCK_BATCH_SIZE)) {
+        parts.push(JSON.stringify(batch).slice(1, -1));
+        await yieldWhenDue();
+    }
+    return `[${parts.join(',')}]`;
+}

@@ -9,6 +9,7 @@ export const LIMITS = {
     pageByteCount: 5 * MEGABYTE,
     pageRedirectCount: 10,
     pageTimeoutMs: 10_000,
+    renderTimeoutMs: 15_000,
     coverByteCount: 15 * MEGABYTE,
     importByteCount: 100 * MEGABYTE,
 } as const;

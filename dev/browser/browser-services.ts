@@ -10,6 +10,7 @@ import { openBrowserFileStore } from './file-store';
 import { canvasImageProcessor } from './image-processor';
 import { settingNetworkMonitor } from './network-monitor';
 import { proxyPageFetcher } from './page-fetcher';
+import { framePageRenderer } from './page-renderer';
 import { BrowserPager } from './pager';
 import { openBrowserShareInbox } from './share-inbox';
 import { createBrowserSyncStore } from './sync-store';
@@ -30,6 +31,7 @@ export async function createBrowserServices() {
         imageProcessor: canvasImageProcessor,
         networkMonitor: settingNetworkMonitor,
         pageFetcher: proxyPageFetcher,
+        pageRenderer: framePageRenderer,
         Pager: BrowserPager,
         shareInbox: await openBrowserShareInbox(`${deviceName}:inbox`),
         syncStore: createBrowserSyncStore(fileStore, offsetClock),

@@ -1,4 +1,4 @@
-import type { ContentBlock } from '@/utils/content-blocks';
+import { type ContentBlock, serializeBlocks } from '@/utils/content-blocks';
 import type { ItemColor } from '@/utils/item-colors';
 import { countWords } from '@/utils/word-count';
 import type { FieldValues, TitleSource } from './field-groups';
@@ -39,7 +39,7 @@ export async function createTextFields(
 ): Promise<FieldValues<'text'>> {
     return {
         bodyText,
-        blocksJson: blocks?.length ? JSON.stringify(blocks) : null,
+        blocksJson: blocks?.length ? await serializeBlocks(blocks) : null,
         wordCount: await countWords(bodyText ?? ''),
     };
 }

@@ -1,4 +1,5 @@
-import type { ContentBlock } from '@/utils/content-blocks';
+import { BLOCK_BATCH_SIZE, type ContentBlock } from '@/utils/content-blocks';
+import { yieldWhenDue } from '@/utils/time-slicing';
 import type { Item, ItemCard } from './item-types';
 import { IN_JSON_ARRAY, type RowReader } from './transaction';
 
@@ -78,13 +79,20 @@ export async function getItemText(reader: RowReader, itemId: string): Promise<st
     return row?.bodyText ?? null;
 }
 
+/** SQLite splits the blocks into batches, so that parsing a long page does not stall the UI. */
 export async function getItemBlocks(reader: RowReader, itemId: string): Promise<ContentBlock[]> {
-    const [blocks] = await selectObjects<ContentBlock[]>(
-        reader,
-        'SELECT blocks_json AS json FROM item_texts WHERE item_id = ? AND blocks_json IS NOT NULL',
+    const rows = await reader.getRows<{ json: string }>(
+        `SELECT json_group_array(json(value) ORDER BY key) AS json
+         FROM item_texts, json_each(blocks_json) WHERE item_id = ?
+         GROUP BY key / ${BLOCK_BATCH_SIZE} ORDER BY key / ${BLOCK_BATCH_SIZE}`,
         [itemId]
     );
-    return blocks ?? [];
+    const blocks: ContentBlock[] = [];
+    for (const row of rows) {
+        blocks.push(...JSON.parse(row.json));
+        await yieldWhenDue();
+    }
+    return blocks;
 }
 
 /** Maps each of `linkKeys` that is already saved, in the trash too, to its item's id. */

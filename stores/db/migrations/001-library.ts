@@ -25,8 +25,9 @@ CREATE TABLE items (
     topic_source TEXT NOT NULL DEFAULT 'auto',
     language TEXT NOT NULL,
     reading_position REAL NOT NULL DEFAULT 0,
-    -- The three statuses belong to this device and do not sync.
+    -- The four statuses belong to this device and do not sync.
     page_status TEXT NOT NULL DEFAULT 'none',
+    text_status TEXT NOT NULL DEFAULT 'unchecked',
     ocr_status TEXT NOT NULL DEFAULT 'none',
     sort_status TEXT NOT NULL DEFAULT 'pending',
     fetched_at INTEGER,
@@ -159,6 +160,8 @@ CREATE TABLE jobs (
     resource TEXT NOT NULL,
     attempt_count INTEGER NOT NULL DEFAULT 0,
     run_after INTEGER NOT NULL DEFAULT 0,
+    -- Set once a page job has stored its page, so that a retry downloads only the cover.
+    cover_urls_json TEXT,
     UNIQUE (item_id, type)
 );
 CREATE INDEX jobs_by_priority ON jobs (type, priority DESC, id, run_after, resource);

@@ -40,6 +40,7 @@ export function FilterChips({ scopeName }: { scopeName: string | null }): ReactE
                         key={kind ?? 'all'}
                         label={t(`kinds.${kind ?? 'all'}`)}
                         isSelected={kind === selectedKind}
+                        className="px-[13px]"
                         onPress={() => setSelectedKind(kind)}
                     />
                 ))}

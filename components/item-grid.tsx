@@ -11,9 +11,10 @@ import {
     useRef,
     useState,
 } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, PixelRatio, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useGridPosition } from '@/hooks/use-grid-position';
 import { useItemList } from '@/hooks/use-item-list';
 import { useVisibleJobPriority } from '@/hooks/use-visible-job-priority';
 import { useDrawerScreenWidth, useScreenMargin } from '@/hooks/use-window-size';
@@ -32,7 +33,8 @@ type GridRow = ItemCard | typeof START_ROW;
 
 const CELL_PADDING = COLUMN_GAP / 2;
 const styles = StyleSheet.create({
-    startRow: { height: 1 },
+    // Leaves room for the ring around a selected card.
+    startRow: { height: 4 },
     cell: { paddingHorizontal: CELL_PADDING, paddingBottom: ROW_GAP },
 });
 
@@ -83,25 +85,23 @@ export function ItemGrid({
     const reportVisibleCards = useVisibleJobPriority();
 
     const screenWidth = useDrawerScreenWidth();
-    const [measuredWidth, setMeasuredWidth] = useState(0);
+    const [measuredWidth, setMeasuredWidth] = useState<number>();
     const margin = useScreenMargin();
     const bottomInset = useSafeAreaInsets().bottom;
-    const contentWidth = (measuredWidth || screenWidth) - 2 * margin;
+    const contentWidth = (measuredWidth ?? screenWidth) - 2 * margin;
     const columnCount = getColumnCount(contentWidth, PixelRatio.getFontScale());
 
-    const scrollToStart = useCallback(() => {
-        const list = listRef.current;
-        // Unlike scrollToOffset, this call suspends the list's own position keeping.
-        list?.scrollToIndex({ index: 0, viewOffset: -list.getFirstItemOffset() });
-    }, []);
+    const { scrollToStart, setAnchorIndex } = useGridPosition(listRef, {
+        listKey: JSON.stringify(filter),
+        columnCount,
+    });
     useImperativeHandle(ref, () => ({ scrollToStart }), [scrollToStart]);
 
     // Cards read the filter through a ref, so that a keystroke in search does not re-render them.
     const filterRef = useRef(filter);
     useEffect(() => {
-        if (JSON.stringify(filterRef.current) !== JSON.stringify(filter)) scrollToStart();
         filterRef.current = filter;
-    }, [filter, scrollToStart]);
+    }, [filter]);
 
     const openItem = useCallback(
         (itemId: string) =>
@@ -120,11 +120,13 @@ export function ItemGrid({
         [CardComponent, openItem]
     );
 
+    function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+        // A hidden screen has no size, and its grid has to keep its columns.
+        if (layout.width > 0) setMeasuredWidth(layout.width);
+    }
+
     return (
-        <View
-            className="flex-1"
-            onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
-        >
+        <View className="flex-1" onLayout={handleLayout}>
             <FlashList
                 ref={listRef}
                 testID="item-grid"
@@ -151,9 +153,10 @@ export function ItemGrid({
                 onScroll={onScroll}
                 onEndReached={loadNextPage}
                 onEndReachedThreshold={3}
-                onViewableItemsChanged={({ viewableItems }) =>
-                    reportVisibleCards(viewableItems.map(({ item }) => item).filter(isCard))
-                }
+                onViewableItemsChanged={({ viewableItems }) => {
+                    setAnchorIndex(viewableItems[0]?.index ?? 0);
+                    reportVisibleCards(viewableItems.map(({ item }) => item).filter(isCard));
+                }}
             />
         </View>
     );

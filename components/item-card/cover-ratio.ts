@@ -3,7 +3,7 @@ import type { Cover } from '@/stores/db/item-types';
 import type { ItemKind } from '@/utils/item-kinds';
 
 /** Width over height of a cover that has no image. */
-export const TILE_RATIO = 16 / 9;
+const TILE_RATIO = 16 / 9;
 
 const RATIO_RANGES: Record<ItemKind, [min: number, max: number]> = {
     web: [3 / 4, 2],

@@ -40,7 +40,7 @@ function AppIconPicture({ path }: { path: string }): ReactElement {
                 blurRadius={APP_BACKDROP_BLUR_RADIUS}
                 style={styles.appBackdrop}
             />
-            <View className="aspect-square h-[56%] overflow-hidden rounded-sheet">
+            <View className="aspect-square w-[42%] overflow-hidden rounded-sheet">
                 <LocalImage path={path} fallback="icon" style={styles.appIcon} />
             </View>
         </>

@@ -24,7 +24,7 @@ export function FilterChips({ scopeName }: { scopeName: string | null }): ReactE
             // With two candidates, a tap on the iOS status bar would scroll neither.
             scrollsToTop={false}
         >
-            <View className="flex-row gap-1.5 py-3" style={{ paddingHorizontal }}>
+            <View className="flex-row gap-1.5 pb-2 pt-3" style={{ paddingHorizontal }}>
                 {scopeName ? (
                     <Chip
                         variant="accent"

@@ -4,7 +4,7 @@ import { useRouteParams } from '@/hooks/use-app-navigation';
 import { useItemList } from '@/hooks/use-item-list';
 import { isArchiveShownAtom, kindFilterAtom } from '@/lib/library/stores/filter-atoms';
 import { selectedIdsAtom } from '@/lib/library/stores/selection-atoms';
-import { type ActiveSearch, useActiveSearch } from '@/lib/search/hooks/use-search-query';
+import { type ActiveSearch, useActiveSearch } from '@/lib/search/hooks/use-active-search';
 import { searchForAtom } from '@/lib/search/stores/search-atoms';
 import type { ItemFilter } from '@/stores/db/item-lists';
 

@@ -3,7 +3,7 @@ import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 /** The header's height on a phone at the default text size, used until it is measured. */
-const ESTIMATED_HEIGHT = 162;
+const ESTIMATED_HEIGHT = 156;
 /** How far the list has to move against the header's state before the header follows. */
 const SCROLL_THRESHOLD = 16;
 const SLIDE_DURATION_MS = 200;

@@ -8,8 +8,8 @@ import { View } from 'react-native';
 import { Icon, type IconComponent } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { type ActiveSearch, useSearchParser } from '@/lib/search/hooks/use-active-search';
 import { useMatchCounts } from '@/lib/search/hooks/use-match-counts';
-import { type ActiveSearch, useSearchParser } from '@/lib/search/hooks/use-search-query';
 import { MAX_QUERY_LENGTH } from '@/lib/search/search-query';
 import { searchForAtom } from '@/lib/search/stores/search-atoms';
 import type { ItemFilter } from '@/stores/db/item-lists';
@@ -76,7 +76,7 @@ export function SearchSummary({
     const { t } = useTranslation('library');
     const { shownCount = 0, hiddenCount = 0 } = useMatchCounts(filter) ?? {};
     return (
-        <View className="gap-2 pb-3">
+        <View className="gap-2 pb-2 pt-1">
             {search.colorWords.length > 0 && (
                 <MentionsRow search={search} baseFilter={baseFilter} />
             )}

@@ -4,6 +4,7 @@ import { ServicesContext } from '@/hooks/use-services';
 import { StoreContext } from '@/hooks/use-store';
 import { InboxImporterContext } from '@/lib/capture/hooks/use-inbox-importer';
 import { TransfersContext } from '@/lib/import-export/hooks/use-transfers';
+import { SyncControllerContext } from '@/lib/sync/hooks/use-sync-controller';
 import type { Runtime } from './runtime';
 
 interface RuntimeProviderProps {
@@ -18,7 +19,11 @@ export function RuntimeProvider({ runtime, children }: RuntimeProviderProps): Re
             <StoreContext value={runtime.store}>
                 <QueryClientProvider client={runtime.queryClient}>
                     <InboxImporterContext value={runtime.inboxImporter}>
-                        <TransfersContext value={runtime.transfers}>{children}</TransfersContext>
+                        <TransfersContext value={runtime.transfers}>
+                            <SyncControllerContext value={runtime.syncController}>
+                                {children}
+                            </SyncControllerContext>
+                        </TransfersContext>
                     </InboxImporterContext>
                 </QueryClientProvider>
             </StoreContext>

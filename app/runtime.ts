@@ -5,6 +5,7 @@ import { createTransfers, type Transfers } from '@/lib/import-export/transfers';
 import { type JobRunner, startJobRunner } from '@/lib/jobs/job-runner';
 import { startStoreMaintenance } from '@/lib/maintenance/store-maintenance';
 import { createPageJobHandler } from '@/lib/page-loading/page-job';
+import { type SyncController, startSyncController } from '@/lib/sync/sync-controller';
 import type { Services } from '@/services/services';
 import { openStore, type Store } from '@/stores/db/store';
 
@@ -16,6 +17,7 @@ export interface Runtime {
     jobRunner: JobRunner;
     inboxImporter: InboxImporter;
     transfers: Transfers;
+    syncController: SyncController;
     /** Ends all background work and closes the database. */
     stop(): Promise<void>;
 }
@@ -30,6 +32,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     });
     const inboxImporter = startInboxImporter(services, store);
     const transfers = createTransfers({ services, store });
+    const syncController = startSyncController(services, store);
 
     return {
         services,
@@ -38,7 +41,9 @@ export async function startRuntime(services: Services): Promise<Runtime> {
         jobRunner,
         inboxImporter,
         transfers,
+        syncController,
         async stop() {
+            await syncController.stop();
             await transfers.stop();
             await inboxImporter.stop();
             await jobRunner.stop();

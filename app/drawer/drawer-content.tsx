@@ -18,6 +18,7 @@ import { Text } from '@/components/ui/text';
 import type { DrawerRoutes, LibraryParams } from '@/hooks/use-app-navigation';
 import { useLibraryCounts } from '@/hooks/use-library-counts';
 import { useIsWideWindow } from '@/hooks/use-window-size';
+import { SyncStatusLine } from '@/lib/sync/components/sync-status-line';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { DrawerRow } from './drawer-row';
 import { DrawerSection } from './drawer-section';
@@ -94,6 +95,7 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
                     onTopicPress={(topicId) => openRoute('Library', { topicId })}
                 />
             </ScrollView>
+            <SyncStatusLine onPress={() => openRoute('Settings')} />
         </View>
     );
 }

@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { OverlayHost } from '@/components/ui/overlay';
 import { useThemeColors } from '@/hooks/use-theme-colors';
+import { OtherAccountDialog } from '@/lib/sync/components/other-account-dialog';
 import { AppStack } from './app-stack';
 
 /** One window's screens, and the sheets and dialogs above them. */
@@ -21,6 +22,7 @@ export function AppNavigation(): ReactElement {
         <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
             <OverlayHost>
                 <AppStack />
+                <OtherAccountDialog />
             </OverlayHost>
         </NavigationContainer>
     );

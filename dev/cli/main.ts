@@ -26,6 +26,11 @@ const COMMANDS: CommandEntry[] = [
         load: () => import('./commands/export'),
     },
     {
+        name: 'sync',
+        usage: '[--switch-account] CLOUD_DIRECTORY',
+        load: () => import('./commands/sync'),
+    },
+    {
         name: 'extract-pages',
         usage: 'DATASET_DIRECTORY OUTPUT_FILE',
         load: () => import('./commands/extract-pages'),

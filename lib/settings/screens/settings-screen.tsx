@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/text';
 import { useServices } from '@/hooks/use-services';
 import { LibrarySection } from '@/lib/settings/components/library-section';
 import { OrganizingSection } from '@/lib/settings/components/organizing-section';
+import { SyncSection } from '@/lib/sync/components/sync-section';
 
 export function SettingsScreen(): ReactElement {
     const { t } = useTranslation(['settings', 'common']);
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactElement {
             <ScreenHeader hasReadableWidth title={t('common:screens.settings')} />
             <ScreenScrollView className="pt-1">
                 <OrganizingSection />
+                <SyncSection />
                 <LibrarySection />
                 <Text variant="footnote" color="muted" className="text-center">
                     {t('version', { version: device.appVersion })}

@@ -6,6 +6,7 @@ import { type JobRunner, startJobRunner } from '@/lib/jobs/job-runner';
 import { startStoreMaintenance } from '@/lib/maintenance/store-maintenance';
 import { createPageJobHandler } from '@/lib/page-loading/page-job';
 import { type SyncController, startSyncController } from '@/lib/sync/sync-controller';
+import { startTrashPurger } from '@/lib/trash/purge-trash';
 import type { Services } from '@/services/services';
 import { openStore, type Store } from '@/stores/db/store';
 
@@ -33,6 +34,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     const inboxImporter = startInboxImporter(services, store);
     const transfers = createTransfers({ services, store });
     const syncController = startSyncController(services, store);
+    const trashPurger = startTrashPurger(services, store);
 
     return {
         services,
@@ -43,6 +45,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
         transfers,
         syncController,
         async stop() {
+            await trashPurger.stop();
             await syncController.stop();
             await transfers.stop();
             await inboxImporter.stop();

@@ -12,6 +12,7 @@ import { useTopics } from '@/hooks/use-topics';
 import type { TopicSummary } from '@/stores/db/label-queries';
 import { findOrCreateTopic } from '@/stores/db/topics';
 import { cleanLabel, getLabelKey } from '@/utils/label-key';
+import { LIMITS } from '@/utils/limits';
 import { foldText } from '@/utils/text-folding';
 import { TopicCover } from './topic-cover';
 import { Icon, type IconComponent } from './ui/icon';
@@ -21,7 +22,6 @@ import { Sheet, type SheetProps } from './ui/sheet';
 import { Text } from './ui/text';
 
 const COVER_SIZE = 38;
-const MAX_TOPIC_NAME_LENGTH = 60;
 
 interface TopicPickerProps {
     /** `null` when the item has no topic; absent for several items, whose topics may differ. */
@@ -113,7 +113,7 @@ function TopicPicker({ topicId, onPick }: TopicPickerProps): ReactElement {
                 placeholder={t('topicPicker.placeholder')}
                 autoCapitalize="words"
                 enterKeyHint="done"
-                maxLength={MAX_TOPIC_NAME_LENGTH}
+                maxLength={LIMITS.labelLength}
                 className="mx-5 mb-2"
                 onChangeText={setText}
                 onSubmitEditing={pickTypedName}

@@ -18,6 +18,8 @@ export interface LibraryParams {
     tagKey?: string;
     color?: ItemColor;
     query?: string;
+    /** Starts with the archive shown. */
+    isArchived?: boolean;
 }
 
 export type DrawerRoutes = {

@@ -13,6 +13,10 @@ const DATE_STYLES = {
     weekdayMonthDay: { weekday: 'long', month: 'long', day: 'numeric' },
     /** Monday, January 11, 2027 */
     fullDate: { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' },
+    /** Jan */
+    shortMonth: { month: 'short' },
+    /** 2027 */
+    year: { year: 'numeric' },
     /** M */
     narrowWeekday: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

@@ -12,4 +12,6 @@ export const LIMITS = {
     renderTimeoutMs: 15_000,
     coverByteCount: 15 * MEGABYTE,
     importByteCount: 100 * MEGABYTE,
+    /** The characters that can be typed for a topic name or a tag. */
+    labelLength: 60,
 } as const;

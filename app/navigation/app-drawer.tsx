@@ -5,8 +5,11 @@ import { DrawerContent } from '@/app/drawer/drawer-content';
 import type { DrawerRoutes } from '@/hooks/use-app-navigation';
 import { useThemeColors } from '@/hooks/use-theme-colors';
 import { useIsWideWindow } from '@/hooks/use-window-size';
+import { CalendarScreen } from '@/lib/calendar/screens/calendar-screen';
 import { LibraryScreen } from '@/lib/library/screens/library-screen';
 import { SettingsScreen } from '@/lib/settings/screens/settings-screen';
+import { TopicsScreen } from '@/lib/topics/screens/topics-screen';
+import { TrashScreen } from '@/lib/trash/screens/trash-screen';
 import { DRAWER_WIDTH, SIDEBAR_WIDTH } from '@/theme/layout';
 
 const Drawer = createDrawerNavigator<DrawerRoutes>();
@@ -33,6 +36,9 @@ export function AppDrawer(): ReactElement {
             }}
         >
             <Drawer.Screen name="Library" component={LibraryScreen} />
+            <Drawer.Screen name="Topics" component={TopicsScreen} />
+            <Drawer.Screen name="Calendar" component={CalendarScreen} />
+            <Drawer.Screen name="Trash" component={TrashScreen} />
             <Drawer.Screen name="Settings" component={SettingsScreen} />
         </Drawer.Navigator>
     );

@@ -1,13 +1,14 @@
 import { selectObjects } from './item-queries';
 import type { RowReader } from './transaction';
 
-const MOSAIC_COVER_COUNT = 3;
+export const MOSAIC_COVER_COUNT = 3;
 
 export interface TopicSummary {
     id: string;
     name: string;
     /** Items outside the archive and the trash. */
     itemCount: number;
+    archivedCount: number;
     /** The newest covers, up to three. */
     coverPaths: string[];
 }
@@ -21,13 +22,15 @@ export interface TagCount {
 
 /** Returns every topic, the largest first. */
 export function getTopicSummaries(reader: RowReader): Promise<TopicSummary[]> {
-    const topicItems =
-        'items WHERE topic_id = topics.id AND deleted_at IS NULL AND is_archived = 0';
+    const untrashedItems = 'items WHERE topic_id = topics.id AND deleted_at IS NULL';
+    const topicItems = `${untrashedItems} AND is_archived = 0`;
     return selectObjects(
         reader,
         `WITH counted AS MATERIALIZED (
             SELECT id, name, name_key, (SELECT count(*) FROM ${topicItems}) AS item_count FROM topics)
-         SELECT json_object('id', id, 'name', name, 'itemCount', item_count, 'coverPaths', (
+         SELECT json_object('id', id, 'name', name, 'itemCount', item_count,
+            'archivedCount', (SELECT count(*) FROM ${untrashedItems} AND is_archived = 1),
+            'coverPaths', (
             SELECT json_group_array(cover_path) FROM (
                 SELECT cover_path FROM ${topicItems} AND cover_path IS NOT NULL
                 ORDER BY sort_key DESC LIMIT ${MOSAIC_COVER_COUNT}))) AS json

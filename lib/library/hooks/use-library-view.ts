@@ -40,7 +40,7 @@ function useResetOnNavigation(): void {
     useLayoutEffect(() => {
         searchFor(params?.query ?? '');
         setKind(undefined);
-        setIsArchiveShown(false);
+        setIsArchiveShown(params?.isArchived ?? false);
         setSelectedIds(null);
     }, [params, searchFor, setIsArchiveShown, setKind, setSelectedIds]);
 }

@@ -1,0 +1,65 @@
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '@/hooks/use-action';
+import { useToast } from '@/hooks/use-toast';
+import { deleteLabel, type Label, mergeLabel, renameLabel } from '@/lib/topics/labels';
+import { findOrCreateTopic } from '@/stores/db/topics';
+import type { Transaction } from '@/stores/db/transaction';
+
+/** The open sheet or dialog. With `mergeTarget`, the question to merge is open above the sheet. */
+export type EditorStep =
+    | { name: 'create'; label?: undefined; mergeTarget?: undefined }
+    | { name: 'menu' | 'rename' | 'merge' | 'delete'; label: Label; mergeTarget?: Label };
+
+export interface LabelEditor {
+    step: EditorStep | null;
+    /** Opens the paywall in place of `step` after the trial. */
+    openStep(step: EditorStep): void;
+    close(): void;
+    createTopic(name: string): Promise<void>;
+    renameLabel(label: Label, name: string): Promise<void>;
+    mergeLabel(label: Label, target: Label): Promise<void>;
+    deleteLabel(label: Label): Promise<void>;
+}
+
+export function useLabelEditor(): LabelEditor {
+    const { t } = useTranslation('topics');
+    const runAction = useAction();
+    const showToast = useToast();
+    const [step, setStep] = useState<EditorStep | null>(null);
+
+    /** A failed write leaves the step open, with what was typed. */
+    async function writeEdit(
+        write: (transaction: Transaction) => Promise<unknown>,
+        message: string
+    ): Promise<void> {
+        const { isDone } = await runAction((store) => store.write(write));
+        if (!isDone) return;
+        setStep(null);
+        showToast({ message, icon: Check });
+    }
+
+    return {
+        step,
+        openStep: (newStep) => runAction(() => setStep(newStep)),
+        close: () => setStep(null),
+        createTopic: (name) =>
+            writeEdit(
+                (transaction) => findOrCreateTopic(transaction, name, 'user'),
+                t('create.done', { name })
+            ),
+        renameLabel: (label, name) =>
+            writeEdit(
+                (transaction) => renameLabel(transaction, label, name),
+                t('rename.done', { name })
+            ),
+        mergeLabel: (label, target) =>
+            writeEdit(
+                (transaction) => mergeLabel(transaction, label, target),
+                t('merge.done', { name: target.name })
+            ),
+        deleteLabel: (label) =>
+            writeEdit((transaction) => deleteLabel(transaction, label), t(`${label.type}.deleted`)),
+    };
+}

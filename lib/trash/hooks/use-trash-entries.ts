@@ -1,0 +1,41 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import { useStore } from '@/hooks/use-store';
+import { PAGE_SIZE } from '@/stores/db/item-lists';
+import { getTrashPage, TRASH_START, type TrashEntry } from '@/stores/db/trash-queries';
+import { yieldWhenDue } from '@/utils/time-slicing';
+
+interface TrashEntries {
+    /** `undefined` until the first page has been read. */
+    entries: TrashEntry[] | undefined;
+    loadNextPage(): void;
+}
+
+/** Reads the trash a page at a time while the screen has the focus. */
+export function useTrashEntries(): TrashEntries {
+    const store = useStore();
+    const { data, fetchNextPage, hasNextPage, isFetching } = useInfiniteQuery({
+        queryKey: ['trash'],
+        async queryFn({ pageParam }) {
+            await yieldWhenDue();
+            return getTrashPage(store, pageParam);
+        },
+        initialPageParam: TRASH_START,
+        getNextPageParam: (page) => page[PAGE_SIZE - 1],
+        meta: { scopes: ['membership', 'pages'] },
+        enabled: useIsFocused(),
+        structuralSharing: false,
+    });
+
+    // A request waits for a refetch that is under way, which `fetchNextPage` would cancel.
+    const [isNextPageRequested, setIsNextPageRequested] = useState(false);
+    useEffect(() => {
+        if (!isNextPageRequested || isFetching) return;
+        setIsNextPageRequested(false);
+        if (hasNextPage) fetchNextPage();
+    }, [fetchNextPage, hasNextPage, isFetching, isNextPageRequested]);
+
+    const entries = useMemo(() => data?.pages.flat(), [data]);
+    return { entries, loadNextPage: () => setIsNextPageRequested(true) };
+}

@@ -25,6 +25,7 @@ function FileImage({ path, ...props }: ImageProps & { path: string }): ReactElem
     return (
         <Image
             source={fileStore.getUri(path)}
+            testID="local-image"
             recyclingKey={path}
             // The default policy would copy each local file into the disk cache.
             cachePolicy="memory"

@@ -25,7 +25,7 @@ export function useGridPosition<Row>(
         const list = listRef.current;
         anchorIndexRef.current = 0;
         // Unlike scrollToOffset, this call suspends the list's own position keeping.
-        list?.scrollToIndex({ index: 0, viewOffset: -list.getFirstItemOffset() });
+        list?.scrollToIndex({ index: 0, animated: false, viewOffset: -list.getFirstItemOffset() });
     }, [listRef]);
 
     useEffect(() => {
@@ -34,7 +34,7 @@ export function useGridPosition<Row>(
         if (listKey !== previousLayout.listKey) {
             scrollToStart();
         } else if (columnCount !== previousLayout.columnCount && anchorIndexRef.current > 0) {
-            listRef.current?.scrollToIndex({ index: anchorIndexRef.current });
+            listRef.current?.scrollToIndex({ index: anchorIndexRef.current, animated: false });
         }
     }, [columnCount, listKey, listRef, scrollToStart]);
 

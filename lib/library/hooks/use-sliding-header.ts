@@ -1,6 +1,7 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import type { ItemFilter } from '@/stores/db/item-lists';
 
 /** The header's height on a phone at the default text size, used until it is measured. */
 const ESTIMATED_HEIGHT = 156;
@@ -15,13 +16,21 @@ export interface SlidingHeader {
     onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
 }
 
-/** Slides a header away on scrolling down and back on scrolling up, without a re-render. */
-export function useSlidingHeader(isEnabled: boolean): SlidingHeader {
+/**
+ * Slides a header away on scrolling down and back on scrolling up, without a re-render. The header
+ * also returns when `filter` changes, because the list does not report every jump to its start.
+ */
+export function useSlidingHeader(isEnabled: boolean, filter: ItemFilter): SlidingHeader {
     const [height, setHeight] = useState(ESTIMATED_HEIGHT);
     const hiddenFraction = useSharedValue(0);
     const isHiddenRef = useRef(false);
     /** The offset at which the list last moved in the direction that keeps the header as it is. */
     const turningOffsetRef = useRef(0);
+
+    useEffect(() => {
+        isHiddenRef.current = false;
+        hiddenFraction.set(0);
+    }, [filter, hiddenFraction]);
 
     const onScroll = useCallback(
         ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {

@@ -30,7 +30,7 @@ export function LibraryScreen(): ReactElement {
     const { view, shownView } = useLibraryView();
     useLibraryBackHandler(view);
     const gridRef = useRef<ItemGridHandle>(null);
-    const header = useSlidingHeader(!useIsWideWindow());
+    const header = useSlidingHeader(!useIsWideWindow(), view.filter);
     const paddingHorizontal = useScreenMargin();
     const showEverything = useShowEverything();
     const isSelecting = useAtomValue(isSelectingAtom);

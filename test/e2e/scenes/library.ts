@@ -58,7 +58,13 @@ export const scenes: Scene[] = [
             await shareLinks(page);
         },
     },
-    { name: 'cards-unreachable', arrange: shareLinks },
+    {
+        name: 'cards-unreachable',
+        async arrange(page) {
+            await shareLinks(page);
+            await waitForText(page, 'Couldn’t reach this page');
+        },
+    },
     { name: 'archive', arrange: (page) => pressButton(page, 'Show archive') },
     { name: 'topic', arrange: (page) => pressDrawerRow(page, 'Travel') },
     createSearchScene('search-results', 'board', /\d+ results/),

@@ -35,7 +35,7 @@ export function TopicsScreen(): ReactElement {
                 )}
             </ScreenHeader>
             <View className="w-full max-w-[465px] pb-1.5" style={{ paddingHorizontal }}>
-                <SegmentedControl
+                <SegmentedControl<LabelType>
                     segments={LABEL_TYPES.map((value) => ({ value, label: t(`${value}.tab`) }))}
                     value={type}
                     onValueChange={setType}

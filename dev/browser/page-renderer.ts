@@ -17,8 +17,12 @@ function createFrameHtml(html: string): string {
     const page = new DOMParser().parseFromString(html, 'text/html');
     const selector = 'script[src], link[rel=stylesheet], iframe, meta[http-equiv]';
     for (const element of page.querySelectorAll(selector)) element.remove();
-    // A hidden frame never loads a lazy image.
-    for (const image of page.images) image.loading = 'lazy';
+    // The extractor reads `data-src` too, and the browser does not request it.
+    for (const image of page.images) {
+        image.dataset.src ??= image.getAttribute('src') ?? '';
+        image.removeAttribute('src');
+        image.removeAttribute('srcset');
+    }
     page.head.insertAdjacentHTML('afterbegin', FRAME_HEAD);
     return page.documentElement.outerHTML;
 }

@@ -1,17 +1,14 @@
 import { decodePage } from '@/lib/page-extraction/decode-page';
 import { extractPage } from '@/lib/page-extraction/extract-page';
 import type { ResourceResponse } from '@/services/page-fetcher';
-import type { ContentBlock } from '@/utils/content-blocks';
-import { splitText } from '@/utils/split-text';
-import { yieldWhenDue } from '@/utils/time-slicing';
 import { parseWebUrl } from '@/utils/web-url';
 import { EMPTY_PAGE, type LinkedPage, type PageResult } from './linked-page';
+import { splitIntoParagraphs } from './plain-text';
 import { getMimeType, isGone, isSuccessful } from './requests';
 import { createTitleFromSegment } from './url-title';
 
 const HTML_TYPES = ['text/html', 'application/xhtml+xml', ''];
 const PDF_SIGNATURE = '%PDF-';
-const TEXT_CHUNK_LENGTH = 16_384;
 
 /** `url` is the page's URL after redirects. */
 export async function readHtml(html: string, url: string): Promise<PageResult> {
@@ -45,16 +42,4 @@ async function readFile(response: ResourceResponse): Promise<LinkedPage> {
         blocks: await splitIntoParagraphs(text),
         text,
     };
-}
-
-async function splitIntoParagraphs(text: string): Promise<ContentBlock[]> {
-    const blocks: ContentBlock[] = [];
-    for (const chunk of splitText(text, TEXT_CHUNK_LENGTH)) {
-        for (const paragraph of chunk.split(/\n\s*\n/)) {
-            const spanText = paragraph.replace(/\s+/g, ' ').trim();
-            if (spanText) blocks.push({ type: 'paragraph', spans: [{ text: spanText }] });
-        }
-        await yieldWhenDue();
-    }
-    return blocks;
 }

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
+import { useOpenUrl } from '@/hooks/use-open-url';
 import { useIsWideWindow } from '@/hooks/use-window-size';
-import { useOpenOriginal } from '@/lib/item-detail/hooks/use-open-original';
 import { getItemPictures, isShownWhole, type Picture } from '@/lib/item-detail/item-pictures';
 import type { Item } from '@/stores/db/item-types';
 import { FramedPicture } from './framed-picture';
@@ -46,14 +46,14 @@ function MediaPicture({ item, picture }: { item: Item; picture: Picture }): Reac
 
 function LinkCover({ item, picture }: { item: Item; picture: Picture }): ReactElement {
     const { t } = useTranslation('item-detail');
-    const openOriginal = useOpenOriginal(item);
+    const openUrl = useOpenUrl();
     if (!picture.isVideo) return <MediaPicture item={item} picture={picture} />;
     return (
         <Pressable
             feedback="dim"
             aria-label={t('actions.play')}
             className="flex-1"
-            onPress={openOriginal}
+            onPress={() => openUrl(item.url)}
         >
             <MediaPicture item={item} picture={picture} />
         </Pressable>

@@ -8,36 +8,19 @@ import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
-import { useAction } from '@/hooks/use-action';
 import { useIsOffline } from '@/hooks/use-is-offline';
-import { setItemStatuses } from '@/stores/db/item-statuses';
+import { useRefreshAction } from '@/lib/reader/hooks/use-page-actions';
 import type { Item } from '@/stores/db/item-types';
-import { enqueueJobs, JOB_PRIORITIES } from '@/stores/db/jobs';
-import type { Transaction } from '@/stores/db/transaction';
 
 const STATE_ICONS = { offline: CloudOff, unreachable: CircleAlert, gone: Unlink };
-
-async function retryPageFetch(transaction: Transaction, itemId: string): Promise<void> {
-    await setItemStatuses(transaction, [itemId], { pageStatus: 'pending' });
-    await enqueueJobs(transaction, 'page', [itemId], JOB_PRIORITIES.requested);
-}
 
 /** Says why a link has no details. */
 export function PageStatusNotice({ item }: { item: Item }): ReactElement | null {
     const { t } = useTranslation(['item-detail', 'common']);
-    const runAction = useAction();
+    const refreshAction = useRefreshAction(item);
     const isOffline = useIsOffline();
     if (item.pageStatus === 'none' || item.pageStatus === 'done') return null;
     const state = isOffline && item.pageStatus !== 'gone' ? 'offline' : item.pageStatus;
-
-    function retry(): void {
-        void runAction(
-            (store) => store.write((transaction) => retryPageFetch(transaction, item.id)),
-            {
-                isAllowedWhenLocked: true,
-            }
-        );
-    }
 
     return (
         <View aria-live="polite" className="flex-row gap-3 rounded-card bg-fill p-3.5">
@@ -59,7 +42,7 @@ export function PageStatusNotice({ item }: { item: Item }): ReactElement | null 
                         size="small"
                         label={t('common:actions.tryAgain')}
                         className="-mb-1.5 self-start px-0"
-                        onPress={retry}
+                        onPress={refreshAction?.onPress}
                     />
                 )}
             </View>

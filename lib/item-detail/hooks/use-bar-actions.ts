@@ -9,15 +9,17 @@ import { useTranslation } from 'react-i18next';
 import type { Action } from '@/components/ui/action-sheet';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useBulkEdit } from '@/hooks/use-bulk-edit';
+import { useOpenUrl } from '@/hooks/use-open-url';
+import { useReadAction } from '@/lib/reader/hooks/use-page-actions';
 import type { Item } from '@/stores/db/item-types';
-import { useOpenOriginal } from './use-open-original';
 
 /** Returns the actions of the bar at the bottom of an item. */
 export function useBarActions(item: Item, openViewer: () => void): Action[] {
     const { t } = useTranslation(['item-detail', 'common']);
     const navigation = useAppNavigation();
     const editItems = useBulkEdit();
-    const openOriginal = useOpenOriginal(item);
+    const openUrl = useOpenUrl();
+    const readAction = useReadAction(item);
     const isVideo = item.kind === 'video';
 
     function toggleArchived(): void {
@@ -30,7 +32,12 @@ export function useBarActions(item: Item, openViewer: () => void): Action[] {
     }
 
     return compact([
-        item.url && { label: t('actions.openOriginal'), icon: ExternalLink, onPress: openOriginal },
+        item.url && {
+            label: t('actions.openOriginal'),
+            icon: ExternalLink,
+            onPress: () => openUrl(item.url),
+        },
+        readAction,
         item.attachments.length > 0 && {
             label: t(isVideo ? 'actions.play' : 'actions.fullScreen'),
             icon: isVideo ? Play : Maximize,

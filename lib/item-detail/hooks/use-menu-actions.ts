@@ -6,6 +6,7 @@ import type { Action } from '@/components/ui/action-sheet';
 import { useAction } from '@/hooks/use-action';
 import { useServices } from '@/hooks/use-services';
 import { useToast } from '@/hooks/use-toast';
+import { useRefreshAction } from '@/lib/reader/hooks/use-page-actions';
 import { getItemText } from '@/stores/db/item-queries';
 import type { Item } from '@/stores/db/item-types';
 import type { Store } from '@/stores/db/store';
@@ -16,6 +17,7 @@ export function useMenuActions(item: Item): Action[] {
     const { externalApps } = useServices();
     const runAction = useAction();
     const showToast = useToast();
+    const refreshAction = useRefreshAction(item);
 
     async function copyLink(): Promise<void> {
         await externalApps.setClipboardText(item.url ?? '');
@@ -39,5 +41,6 @@ export function useMenuActions(item: Item): Action[] {
             icon: Copy,
             onPress: () => runAction(copyText, { isAllowedWhenLocked: true }),
         },
+        refreshAction,
     ]);
 }

@@ -1,0 +1,34 @@
+/** Converts between a list's scroll offsets and reading positions. */
+import type { FlashListRef } from '@shopify/flash-list';
+import type { ReaderRow } from './reader-rows';
+import { findRowLocation, getReadingPosition, getReadingProgress } from './reading-position';
+
+export type ReaderList = FlashListRef<ReaderRow>;
+
+/** `offset` is a scroll offset in or beyond the row at `index`. */
+function getPositionAt(list: ReaderList, index: number, offset: number): number {
+    const layout = list.getLayout(index);
+    if (!layout?.height) return 0;
+    const fraction = (offset - list.getFirstItemOffset() - layout.y) / layout.height;
+    return getReadingPosition(list.props.data ?? [], { index, fraction });
+}
+
+export function measureViewport(list: ReaderList): { position: number; progress: number } {
+    const { startIndex, endIndex } = list.computeVisibleIndices();
+    const topOffset = list.getAbsoluteLastScrollOffset();
+    const bottomOffset = topOffset + list.getWindowSize().height;
+    // With only the footer in view, no row is visible.
+    const isPastRows = startIndex < 0 && topOffset > list.getFirstItemOffset();
+    if (isPastRows) return { position: 1, progress: 1 };
+    const position = getPositionAt(list, startIndex, topOffset);
+    const progress = getReadingProgress(position, getPositionAt(list, endIndex, bottomOffset));
+    return { position, progress };
+}
+
+export async function scrollToPosition(list: ReaderList, position: number): Promise<void> {
+    const { index, fraction } = findRowLocation(list.props.data ?? [], position);
+    // A row's height is an estimate until the first call has rendered it.
+    await list.scrollToIndex({ index });
+    const viewOffset = fraction * (list.getLayout(index)?.height ?? 0);
+    await list.scrollToIndex({ index, viewOffset });
+}

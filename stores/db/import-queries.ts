@@ -39,8 +39,8 @@ export async function resolveItemIds(
 }
 
 /**
- * Dates restored items and their field versions at `updatedAt`. An edit that another device made
- * after the backup then still wins when it arrives.
+ * Dates imported items and their field versions at `updatedAt`. A later edit that another device
+ * made to the same item then still wins when it arrives.
  */
 export async function backdateItems(
     transaction: Transaction,

@@ -1,3 +1,5 @@
+import { startJobRunner } from '@/lib/jobs/job-runner';
+import { createPageJobHandler } from '@/lib/page-loading/page-job';
 import { setItemNote, setItemsArchived, setItemsTopic } from '@/stores/db/item-edits';
 import { getItem, getItemText } from '@/stores/db/item-queries';
 import { findNextJob, JOB_PRIORITIES } from '@/stores/db/jobs';
@@ -108,6 +110,20 @@ test('stores the article that an export includes', async () => {
 
     const [{ id = '' } = {}] = await readAllItems(library);
     expect(await getItemText(library.store, id)).toBe('Whisk.');
+});
+
+test('keeps the included article when the link is dead', async () => {
+    const library = await openTestLibrary();
+    const { services, store } = library;
+    services.pageFetcher.setResponse(url, { status: 404, body: '<p>This page was not found.' });
+    await importContent(library, JSON.stringify([{ url, is_archived: 0, content: '<p>Whisk.' }]));
+    const jobRunner = startJobRunner(services, store, { page: createPageJobHandler(library) });
+
+    await jobRunner.runDueJobs();
+    await jobRunner.stop();
+
+    expect(services.pageFetcher.requestedUrls).toEqual([url]);
+    expect(await readAllItems(library)).toMatchObject([{ bodyText: 'Whisk.' }]);
 });
 
 test('lists undated rows in file order', async () => {

@@ -6,8 +6,7 @@ import { createTestServices, openTestStore, type TestServices } from '@/test/cre
 
 export type TestLibrary = Awaited<ReturnType<typeof openTestLibrary>>;
 
-export async function openTestLibrary() {
-    const services = createTestServices();
+export async function openTestLibrary(services = createTestServices()) {
     return { services, store: await openTestStore(services) };
 }
 

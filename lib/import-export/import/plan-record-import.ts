@@ -3,7 +3,7 @@ import type { ImportRecord } from '@/lib/import-export/import-record';
 import type { ParsedExport } from '@/lib/import-export/parsing/parse-export-file';
 import type { TransferContext } from '@/lib/import-export/transfer-context';
 import { extractFragment } from '@/lib/page-extraction/extract-fragment';
-import { getSavedTexts } from '@/stores/db/import-queries';
+import { backdateItems, getSavedTexts } from '@/stores/db/import-queries';
 import { insertItems, type NewItem } from '@/stores/db/insert-items';
 import { findItemIdsByLinkKey } from '@/stores/db/item-queries';
 import { JOB_PRIORITIES } from '@/stores/db/jobs';
@@ -119,6 +119,10 @@ async function* importRecords(
                 return id ? { ...item, id, title: '' } : [];
             });
             await insertItems(transaction, newItems, JOB_PRIORITIES.bulk);
+            await backdateItems(
+                transaction,
+                newItems.map(({ id, createdAt }) => ({ id, updatedAt: createdAt }))
+            );
             const updatedCount = await mergeImportedItems(transaction, savedItems);
             return { addedCount: newItems.length, updatedCount };
         });

@@ -14,6 +14,8 @@ interface CsvFormat {
 
 export const URL_COLUMNS = ['url', 'link', 'href', 'uri', 'urls', 'links', 'pageurl', 'linkurl'];
 
+const TITLE_COLUMNS = ['title', 'name', 'pagetitle', 'titel', 'titre', 'titolo', 'título'];
+
 const DATE_COLUMNS = [
     ...['savedat', 'saved', 'saveddate', 'datesaved', 'addedat', 'added', 'dateadded', 'timeadded'],
     ...['createdat', 'created', 'datecreated', 'createdtime', 'date', 'timestamp', 'time'],
@@ -109,7 +111,7 @@ const GENERIC_FORMAT: CsvFormat = {
     columnNames: [],
     mapRow: (getCell) => ({
         url: getCell(...URL_COLUMNS),
-        title: getCell('title', 'name', 'pagetitle'),
+        title: getCell(...TITLE_COLUMNS),
         note: getCell('note', 'notes', 'comment', 'comments', 'description'),
         date: getCell(...DATE_COLUMNS),
         tags: parseTagList(getCell('tags', 'tag', 'labels', 'keywords'), /[,;|]/),

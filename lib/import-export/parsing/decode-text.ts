@@ -6,7 +6,7 @@ import { yieldWhenDue } from '@/utils/time-slicing';
 /** A file's text in pieces that each parse within a frame. Every line ends in `\n`. */
 export type TextChunks = readonly string[];
 
-const SLICE_LENGTH = 32 * 1024;
+const SLICE_LENGTH = 16 * 1024;
 
 function decodeSlice(decoder: InstanceType<typeof TextDecoder>, bytes?: Uint8Array): string {
     try {

@@ -7,6 +7,7 @@ import { getWebUrl } from './field-values';
 import { parseJsonDocument } from './json-document';
 import { parseUrlList } from './url-list';
 
+const LEADING_CHUNK_COUNT = 3;
 /** Excludes a Markdown link such as `[Title](https://…)`. */
 const JSON_START = /^\s*(\{|\[\s*([[\]{"]|null|$))/;
 /** JSON behind a comment or a code fence, which must not pass for a list of URLs. */
@@ -15,7 +16,7 @@ const MARKUP_START = /^\s*<[!?a-z][^:>]*[\s>]/i;
 
 /** Recognizes the format from the start of the text, and maps its rows. */
 export async function parseText(chunks: TextChunks): Promise<SourceRows> {
-    const leadingText = chunks.slice(0, 2).join('');
+    const leadingText = chunks.slice(0, LEADING_CHUNK_COUNT).join('');
     if (leadingText.trim() === '') throw new ImportError('emptyFile', 'The file is empty.');
     if (/\0.?\0/s.test(leadingText.slice(0, 64))) {
         throw new ImportError(

@@ -3,9 +3,12 @@ import type { Attachment, Item } from '@/stores/db/item-types';
 import type { Size } from './zoom-geometry';
 
 const FALLBACK_SIZE: Size = { width: 1600, height: 900 };
-const MAX_BANNER_HEIGHT_FRACTION = 0.6;
-const MIN_BANNER_RATIO = 3 / 4;
+const MAX_BANNER_HEIGHT_FRACTION = 0.56;
+/** Ratios are width over height. */
+const MIN_PHOTO_RATIO = 3 / 4;
+const MIN_COVER_RATIO = 1;
 const MAX_BANNER_RATIO = 3 / 2;
+const PLACEHOLDER_RATIO = 16 / 9;
 
 /** One page of an item's media: an attachment, or a link's cover. */
 export interface Picture extends Size {
@@ -39,16 +42,21 @@ export function getItemPictures({ attachments, cover, kind }: Item): Picture[] {
     return [{ ...size, id: cover.path, thumbnailPath: cover.path, originalPath: null, isVideo }];
 }
 
-/** Cropping would spoil a screenshot or an app's icon, so these are shown whole on a backdrop. */
-export function isShownWhole({ kind }: Item): boolean {
-    return kind === 'screenshot' || kind === 'app';
+/** Whether a cropped picture fills the banner. Cropping would spoil a screenshot or an app's icon. */
+export function isEdgeToEdge(item: Item): boolean {
+    return getItemPictures(item).length > 0 && item.kind !== 'screenshot' && item.kind !== 'app';
+}
+
+function getBannerRatio(item: Item): number {
+    const [picture] = getItemPictures(item);
+    if (!picture) return PLACEHOLDER_RATIO;
+    if (item.kind === 'app') return MAX_BANNER_RATIO;
+    const minRatio = item.attachments.length > 0 ? MIN_PHOTO_RATIO : MIN_COVER_RATIO;
+    return clamp(picture.width / picture.height, minRatio, MAX_BANNER_RATIO);
 }
 
 /** Returns the height of the media above the details, which leaves room for the title and tags. */
 export function getBannerHeight(item: Item, window: Size): number {
-    const [{ width, height } = FALLBACK_SIZE] = getItemPictures(item);
-    const minRatio = item.attachments.length > 0 ? MIN_BANNER_RATIO : 1;
-    const ratio = clamp(width / height, minRatio, MAX_BANNER_RATIO);
-    const fullHeight = window.width / (item.kind === 'app' ? MAX_BANNER_RATIO : ratio);
+    const fullHeight = window.width / getBannerRatio(item);
     return Math.round(Math.min(fullHeight, window.height * MAX_BANNER_HEIGHT_FRACTION));
 }

@@ -16,7 +16,7 @@ const APP_ICON_RADIUS = 28;
 
 const styles = StyleSheet.create({
     // The overhang hides the edge of the blur, which fades out.
-    backdrop: { position: 'absolute', inset: -2 * BACKDROP_BLUR_RADIUS, opacity: 0.4 },
+    backdrop: { position: 'absolute', inset: -2 * BACKDROP_BLUR_RADIUS, opacity: 0.35 },
     picture: { boxShadow: '0 6px 24px rgba(0, 0, 0, 0.18)' },
 });
 

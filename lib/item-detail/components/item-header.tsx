@@ -16,7 +16,7 @@ import { HeaderRow } from './header-row';
 
 export interface HeaderActions {
     menuActions: Action[];
-    /** Show the previous and the next item, where there is one. */
+    /** Show the previous and the next item. Each is disabled at its end of the list. */
     stepActions: Action[];
     onShare(): void;
 }
@@ -34,7 +34,8 @@ export function ItemHeader(props: ItemHeaderProps): ReactElement {
     const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
     const [isMenuOpen, setIsMenuOpen] = useState(false);
     const variant = mediaOverlap === 'all' ? 'overMedia' : 'secondary';
-    const sheetActions = isWideWindow ? menuActions : [...menuActions, ...stepActions];
+    const enabledSteps = stepActions.filter(({ disabled }) => !disabled);
+    const sheetActions = isWideWindow ? menuActions : [...menuActions, ...enabledSteps];
 
     return (
         <HeaderRow>
@@ -65,7 +66,7 @@ export function ItemHeader(props: ItemHeaderProps): ReactElement {
                         Keyboard.dismiss();
                         setIsMenuOpen(true);
                     }}
-                    {...getAccessibilityActionProps(stepActions)}
+                    {...getAccessibilityActionProps(enabledSteps)}
                 />
             )}
             {isKeyboardVisible && (

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThemeColors } from '@/hooks/use-theme-colors';
 import { useWindowHeight, useWindowWidth } from '@/hooks/use-window-size';
 import { useHeading } from '@/lib/item-detail/hooks/use-heading';
-import { getBannerHeight, isShownWhole } from '@/lib/item-detail/item-pictures';
+import { getBannerHeight, isEdgeToEdge } from '@/lib/item-detail/item-pictures';
 import type { Item } from '@/stores/db/item-types';
 import { DetailScrollView } from './detail-scroll-view';
 import { HEADER_HEIGHT } from './header-row';
@@ -23,7 +23,7 @@ export interface ItemLayoutProps {
     item: Item;
     isCurrent: boolean;
     headerActions: HeaderActions;
-    /** `null` for an item without a picture. */
+    /** Absent for a text item, whose text takes its position. */
     media: ReactNode;
     details: ReactNode;
     actionBar: ReactNode;
@@ -68,7 +68,7 @@ export function StackedLayout(props: ItemLayoutProps): ReactElement {
 
     return (
         <View className="flex-1">
-            {isCurrent && isFocused && isOverMedia && !isShownWhole(item) && (
+            {isCurrent && isFocused && isOverMedia && isEdgeToEdge(item) && (
                 <StatusBar style="light" />
             )}
             <ItemHeader
@@ -82,7 +82,7 @@ export function StackedLayout(props: ItemLayoutProps): ReactElement {
             >
                 <View style={{ height: bannerHeight }}>{media}</View>
                 <View className="w-full max-w-readable gap-4 self-center px-4 pb-6">
-                    {item.kind === 'text' && (
+                    {!media && (
                         <View className="mt-1 overflow-hidden rounded-card">
                             <SavedText item={item} isCollapsible />
                         </View>

@@ -1,25 +1,25 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/icon';
-import { Pressable } from '@/components/ui/pressable';
 import { useOpenUrl } from '@/hooks/use-open-url';
 import { useIsWideWindow } from '@/hooks/use-window-size';
-import { getItemPictures, isShownWhole, type Picture } from '@/lib/item-detail/item-pictures';
+import { getItemPictures, isEdgeToEdge, type Picture } from '@/lib/item-detail/item-pictures';
 import type { Item } from '@/stores/db/item-types';
 import { FramedPicture } from './framed-picture';
 import { PageIndicator } from './page-indicator';
 import { PictureImage } from './picture-image';
 import { PicturePager } from './picture-pager';
+import { PlaceholderPicture } from './placeholder-picture';
 import { VerticalFade } from './vertical-fade';
 
 const STATUS_BAR_SHADE_OVERHANG = 48;
 
 function MediaPicture({ item, picture }: { item: Item; picture: Picture }): ReactElement {
     const shadeHeight = useSafeAreaInsets().top + STATUS_BAR_SHADE_OVERHANG;
-    const isFramed = useIsWideWindow() || isShownWhole(item);
+    const isFramed = useIsWideWindow() || !isEdgeToEdge(item);
     return (
         <View className="flex-1 items-center justify-center overflow-hidden bg-fill">
             {isFramed ? (
@@ -50,7 +50,7 @@ function LinkCover({ item, picture }: { item: Item; picture: Picture }): ReactEl
     if (!picture.isVideo) return <MediaPicture item={item} picture={picture} />;
     return (
         <Pressable
-            feedback="dim"
+            role="button"
             aria-label={t('actions.play')}
             className="flex-1"
             onPress={() => openUrl(item.url)}
@@ -67,13 +67,16 @@ interface ItemMediaProps {
     onOpenViewer(): void;
 }
 
-/** Fills its parent with a link's cover or with the pages of an item's photos and videos. */
+/**
+ * Fills its parent with a link's cover or with the pages of an item's photos and videos. A picture
+ * has no pressed look, which would flash at the start of every swipe.
+ */
 export function ItemMedia(props: ItemMediaProps): ReactElement {
     const { item, pictureIndex, onPictureIndexChange, onOpenViewer } = props;
     const pictures = getItemPictures(item);
-    if (item.attachments.length === 0 && pictures[0]) {
-        return <LinkCover item={item} picture={pictures[0]} />;
-    }
+    const [firstPicture] = pictures;
+    if (!firstPicture) return <PlaceholderPicture item={item} />;
+    if (item.attachments.length === 0) return <LinkCover item={item} picture={firstPicture} />;
     return (
         <View className="flex-1">
             <PicturePager
@@ -83,7 +86,7 @@ export function ItemMedia(props: ItemMediaProps): ReactElement {
                 onPageIndexChange={onPictureIndexChange}
                 renderPicture={(picture, _, accessibilityProps) => (
                     <Pressable
-                        feedback="dim"
+                        role="button"
                         className="flex-1"
                         onPress={onOpenViewer}
                         {...accessibilityProps}

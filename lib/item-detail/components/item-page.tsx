@@ -13,7 +13,6 @@ import { useBarActions } from '@/lib/item-detail/hooks/use-bar-actions';
 import { useIsItemDeleted } from '@/lib/item-detail/hooks/use-is-item-deleted';
 import { useMenuActions } from '@/lib/item-detail/hooks/use-menu-actions';
 import { useShareItem } from '@/lib/item-detail/hooks/use-share-item';
-import { getItemPictures } from '@/lib/item-detail/item-pictures';
 import type { Item } from '@/stores/db/item-types';
 import { ItemDetails } from './item-details';
 import { SideBySideLayout, StackedLayout } from './item-layouts';
@@ -33,9 +32,7 @@ function LoadedItem({ item, isCurrent, stepActions }: LoadedItemProps): ReactEle
     const shareItem = useShareItem(item, item.attachments[pictureIndex]);
     const barActions = useBarActions(item, openViewer);
     const menuActions = useMenuActions(item);
-    const hasMedia = getItemPictures(item).length > 0;
-    const isSideBySide = useIsWideWindow() && (hasMedia || item.kind === 'text');
-    const Layout = isSideBySide ? SideBySideLayout : StackedLayout;
+    const Layout = useIsWideWindow() ? SideBySideLayout : StackedLayout;
 
     function openViewer(): void {
         Keyboard.dismiss();
@@ -49,7 +46,7 @@ function LoadedItem({ item, isCurrent, stepActions }: LoadedItemProps): ReactEle
                 isCurrent={isCurrent}
                 headerActions={{ menuActions, stepActions, onShare: shareItem }}
                 media={
-                    hasMedia && (
+                    item.kind !== 'text' && (
                         <ItemMedia
                             item={item}
                             pictureIndex={pictureIndex}

@@ -27,7 +27,7 @@ function TagChip({ label, onRemove }: { label: string; onRemove(): void }): Reac
             <Pressable
                 aria-label={t('tags.search', { label })}
                 hitSlop={HIT_SLOP}
-                className="min-h-8 shrink justify-center py-1 ps-3.5"
+                className="min-h-8 shrink justify-center py-1 ps-3"
                 onPress={() => openLibrary({ tagKey: getLabelKey(label) })}
             >
                 <Text variant="label" numberOfLines={1}>
@@ -36,8 +36,8 @@ function TagChip({ label, onRemove }: { label: string; onRemove(): void }): Reac
             </Pressable>
             <Pressable
                 aria-label={t('tags.remove', { label })}
-                hitSlop={{ ...HIT_SLOP, right: 6 }}
-                className="w-8 items-center justify-center pe-1"
+                hitSlop={{ ...HIT_SLOP, left: 4, right: 6 }}
+                className="w-7 items-center justify-center pe-1"
                 onPress={onRemove}
             >
                 <Icon icon={X} size={14} color="muted" />

@@ -1,4 +1,3 @@
-import compact from 'lodash/compact';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
@@ -27,18 +26,21 @@ export function ItemDetailScreen(): ReactElement | null {
     }
 
     function getStepActions(index: number): Action[] {
-        return compact([
-            index > 0 && {
+        if (itemIds.length === 1) return [];
+        return [
+            {
                 label: t('actions.previousItem'),
                 icon: ArrowLeft,
+                disabled: index === 0,
                 onPress: () => showItem(index - 1),
             },
-            index < itemIds.length - 1 && {
+            {
                 label: t('actions.nextItem'),
                 icon: ArrowRight,
+                disabled: index === itemIds.length - 1,
                 onPress: () => showItem(index + 1),
             },
-        ]);
+        ];
     }
 
     if (currentIndex === -1) return null;

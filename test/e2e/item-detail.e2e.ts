@@ -53,6 +53,18 @@ testPreview('swiping photos moves on to the next item after the last one', {}, a
     await getField(page, 'Saved text').waitFor();
 });
 
+testPreview('a note is still there after swiping away and restarting', {}, async (page) => {
+    await openItem(page, ARTICLE);
+    await getField(page, 'Note').fill('Bring cash');
+    await swipeDetails(page);
+    await waitForPicture(page, 1);
+
+    await page.reload();
+    await openItem(page, ARTICLE);
+
+    assert.equal(await getField(page, 'Note').inputValue(), 'Bring cash');
+});
+
 testPreview('going back keeps the scroll position of the list', {}, async (page) => {
     await getCard(page, ARTICLE).waitFor();
     await scrollGridTo(page, 500);

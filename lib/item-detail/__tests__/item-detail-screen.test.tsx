@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import range from 'lodash/range';
 import { moveItemsToTrash } from '@/stores/db/item-edits';
-import { purgeItems } from '@/stores/db/purge';
+import { deleteItemRows } from '@/stores/db/purge';
 import { pressButton } from '@/test/render-app';
 import { expectStoredItem, openFirstItem, swipeToItem } from './item-detail-fixtures';
 
@@ -71,7 +71,7 @@ describe('deletion', () => {
 
     test.each([
         ['trashed', moveItemsToTrash],
-        ['purged', purgeItems],
+        ['purged', deleteItemRows],
     ])('closes the screen with a message when the item is %s elsewhere', async (_, deleteItems) => {
         const { store, itemId } = await openFirstItem({});
 

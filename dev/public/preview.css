@@ -79,6 +79,11 @@ body,
     pointer-events: none;
 }
 
+/* A browser would scroll a sheet's container to an input that gets the focus. */
+[data-testid="overlay"] > div {
+    overflow: clip;
+}
+
 /* `difference` keeps the text legible over any screen. */
 .status-bar {
     color: #ffffff;

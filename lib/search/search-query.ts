@@ -26,7 +26,7 @@ export interface SearchQuery {
 const getColorsByName = memoize((languageCode: string): Map<string, ItemColor> => {
     const colorsByName = new Map<string, ItemColor>();
     for (const color of ITEM_COLORS) {
-        for (const name of COLOR_NAMES[languageCode]?.[color] ?? []) {
+        for (const name of COLOR_NAMES[languageCode]?.[color].split(' ') ?? []) {
             colorsByName.set(foldText(name), color);
         }
     }

@@ -37,6 +37,8 @@ export function ItemCardView({
     const { t: translateCommon } = useTranslation();
     const title = getCardTitle(card);
     const statusText = getStatusText(card, useIsOffline(), t);
+    // The state of an unread page is a sentence, and a source is a name.
+    const statusLineCount = card.titleSource === 'placeholder' ? 2 : 1;
     const tagLine = card.tags.slice(0, MAX_CARD_TAG_COUNT).join(' · ');
     const colorName = card.color && translateCommon(`colors.${card.color}`);
     const isPost = hasPostCover(card);
@@ -66,7 +68,12 @@ export function ItemCardView({
                 {snippet}
                 <View className="flex-row items-center gap-1">
                     <Icon icon={KIND_ICONS[card.kind]} size={12} color="muted" />
-                    <Text variant="caption" color="muted" numberOfLines={1} className="flex-1">
+                    <Text
+                        variant="caption"
+                        color="muted"
+                        numberOfLines={statusLineCount}
+                        className="flex-1"
+                    >
                         {renderText(statusText)}
                     </Text>
                     {card.color && (

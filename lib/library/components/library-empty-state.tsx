@@ -29,7 +29,9 @@ function useFilterContent({ baseFilter, search }: LibraryView): Content | null {
 
     if (search) {
         const query = truncate(search.text, { length: MAX_QUOTED_QUERY_LENGTH, omission: '…' });
-        const content = { icon: Search, title: t('empty.search.title', { query }) };
+        // At the top, where the keyboard does not cover it.
+        const className = 'justify-start';
+        const content = { icon: Search, title: t('empty.search.title', { query }), className };
         if (!isFiltered(baseFilter)) return { ...content, message: t('empty.search.message') };
         return {
             ...content,

@@ -11,14 +11,22 @@ import { useMatchCounts } from '@/lib/search/hooks/use-match-counts';
 import { getItemIds, type ItemFilter } from '@/stores/db/item-lists';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
+/** Three labels share one line, so each shrinks before it wraps or is cut. */
+const BAR_TEXT_PROPS = {
+    numberOfLines: 1,
+    adjustsFontSizeToFit: true,
+    minimumFontScale: 0.7,
+    maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
+};
+
 function HeaderButton({ label, onPress }: { label: string; onPress(): void }): ReactElement {
     return (
-        <Pressable feedback="dim" className="min-h-11 min-w-11 justify-center" onPress={onPress}>
-            <Text
-                color="accent"
-                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-                className="text-heading"
-            >
+        <Pressable
+            feedback="dim"
+            className="min-h-11 min-w-11 shrink justify-center"
+            onPress={onPress}
+        >
+            <Text color="accent" className="text-heading" {...BAR_TEXT_PROPS}>
                 {label}
             </Text>
         </Pressable>
@@ -45,30 +53,23 @@ export function SelectionHeader({ filter }: { filter: ItemFilter }): ReactElemen
 
     return (
         <View
-            className="absolute inset-x-0 top-0 z-20 min-h-[60px] flex-row items-center gap-2 bg-background"
+            className="absolute inset-x-0 top-0 z-20 min-h-[60px] flex-row items-center gap-3 bg-background"
             style={{ paddingHorizontal }}
         >
-            <View className="flex-1 items-start">
-                <HeaderButton
-                    label={t('common:actions.cancel')}
-                    onPress={() => setSelectedIds(null)}
-                />
-            </View>
+            <HeaderButton label={t('common:actions.cancel')} onPress={() => setSelectedIds(null)} />
             <Text
                 role="heading"
                 aria-live="polite"
                 variant="heading"
-                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-                className="max-w-[40%] text-center"
+                className="shrink grow text-center"
+                {...BAR_TEXT_PROPS}
             >
                 {t('selection.count', { count: selectedCount })}
             </Text>
-            <View className="flex-1 items-end">
-                <HeaderButton
-                    label={t(isAllSelected ? 'selection.deselectAll' : 'selection.selectAll')}
-                    onPress={isAllSelected ? () => setSelectedIds(new Set()) : selectAll}
-                />
-            </View>
+            <HeaderButton
+                label={t(isAllSelected ? 'selection.deselectAll' : 'selection.selectAll')}
+                onPress={isAllSelected ? () => setSelectedIds(new Set()) : selectAll}
+            />
         </View>
     );
 }

@@ -8,6 +8,7 @@ import {
 } from '@/test/e2e/harness/library-page';
 import { pressDrawerRow } from '@/test/e2e/harness/navigation';
 import type { Scene } from '@/test/e2e/harness/scene';
+import { ITEMS_DIRECTORY } from '@/utils/media-paths';
 
 const FIRST_CARD = 'Four days hut to hut';
 const LONG_TITLE =
@@ -65,10 +66,22 @@ export const scenes: Scene[] = [
             await waitForText(page, 'Couldn’t reach this page');
         },
     },
+    {
+        name: 'cards-not-downloaded',
+        async arrange(page) {
+            await page.evaluate(
+                (directory) => window.preview.services.fileStore.deletePath(directory),
+                ITEMS_DIRECTORY
+            );
+            await pressButton(page, 'Show archive');
+            await waitForText(page, 'Not downloaded yet');
+        },
+    },
     { name: 'archive', arrange: (page) => pressButton(page, 'Show archive') },
     { name: 'topic', arrange: (page) => pressDrawerRow(page, 'Travel') },
     createSearchScene('search-results', 'board', /\d+ results/),
     createSearchScene('search-color', 'green', /mentions? “green”/),
+    createSearchScene('search-archived', 'a', /in the archive/),
     createSearchScene('search-no-results', 'zeppelin', 'No results for “zeppelin”'),
     { name: 'selection', arrange: selectTwoCards },
     {

@@ -3,5 +3,5 @@ import { CaptureProblemNotice } from '@/lib/capture/components/capture-problem-n
 
 /** Messages above the cards. Each renders nothing while it has nothing to say. */
 export function LibraryNotices(): ReactElement {
-    return <CaptureProblemNotice className="mb-3 max-w-readable" />;
+    return <CaptureProblemNotice className="mb-3" />;
 }

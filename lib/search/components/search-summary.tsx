@@ -25,7 +25,7 @@ function SuggestionRow({ icon, message, onPress }: SuggestionRowProps): ReactEle
     return (
         <Pressable
             feedback="dim"
-            className="min-h-11 max-w-readable flex-row items-center gap-2.5 rounded-field bg-accent-fill px-3 py-2"
+            className="min-h-11 flex-row items-center gap-2.5 rounded-field bg-accent-fill px-3 py-2"
             onPress={onPress}
         >
             <Icon icon={icon} size={18} color="accent" />

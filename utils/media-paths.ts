@@ -14,8 +14,7 @@ export function getItemDirectory(itemId: string): string {
 }
 
 /**
- * Returns the path of a media file. `fileId` is a new UUID: a file is never rewritten, and sync
- * uploads it under its file name alone.
+ * Returns the path of a media file. `fileId` is a new UUID, because sync uploads a name only once.
  */
 export function getMediaPath(itemId: string, fileId: string, extension: string): string {
     return `${getItemDirectory(itemId)}/${fileId}.${extension}`;

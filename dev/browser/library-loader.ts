@@ -5,6 +5,8 @@ import {
     writeSharedCovers,
 } from '@/dev/sample-library/write-generated-library';
 import { writeSampleLibrary } from '@/dev/sample-library/write-sample-library';
+import { IS_SYNC_ENABLED } from '@/lib/sync/sync-settings';
+import { setDeviceState } from '@/stores/db/device-state';
 import { openStore } from '@/stores/db/store';
 import type { BrowserServices } from './browser-services';
 import { showStartMessage } from './start-message';
@@ -43,6 +45,8 @@ async function writeLibrary(services: BrowserServices, libraryName: LibraryName)
     if (libraryName === 'large') {
         const itemCount = itemCountSetting.getValue();
         await writeSharedCovers(pictureServices);
+        // Sync transfers only the files in an item's own directory, which shared covers are not.
+        await store.write((transaction) => setDeviceState(transaction, IS_SYNC_ENABLED, false));
         await writeGeneratedLibrary(
             store,
             {

@@ -21,7 +21,15 @@ const LONG_TEXT_GROUPS = { bodyText: 'text', blocksJson: 'text', ocrText: 'ocr' 
 const longTextFieldSchema = z.enum(['bodyText', 'blocksJson', 'ocrText']);
 type LongTextField = z.infer<typeof longTextFieldSchema>;
 
-const headerSchema = z.object({ version: z.literal(FORMAT_VERSION), lineCount: z.number().int() });
+const headerSchema = z.object({
+    version: z.literal(FORMAT_VERSION),
+    lineCount: z.number().int(),
+    /** The author's sync time. The limit keeps it within the width of a clock value. */
+    time: z
+        .number()
+        .int()
+        .max(2 ** 47),
+});
 const lineSchema = z.discriminatedUnion('type', [
     z.looseObject({ type: z.enum(['item', 'topic', 'setting', 'entitlement']) }),
     z.object({ type: z.literal('continuation'), field: longTextFieldSchema, text: z.string() }),
@@ -76,8 +84,11 @@ export async function encodeRecord(record: SyncRecord): Promise<Uint8Array[]> {
     return [encodeLine(record), ...continuationLines];
 }
 
-export function encodeChangeFile(lines: readonly Uint8Array[]): Uint8Array {
-    return concatBytes(encodeLine({ version: FORMAT_VERSION, lineCount: lines.length }), ...lines);
+export function encodeChangeFile(lines: readonly Uint8Array[], time: number): Uint8Array {
+    return concatBytes(
+        encodeLine({ version: FORMAT_VERSION, lineCount: lines.length, time }),
+        ...lines
+    );
 }
 
 function splitLines(bytes: Uint8Array): Uint8Array[] {
@@ -100,6 +111,7 @@ function parseLine(line: Uint8Array | undefined): unknown {
 }
 
 export interface DecodedFile {
+    time: number;
     /** The valid records, in batches within `BATCH_LIMITS`. */
     batches: SyncRecord[][];
     /** `false` when a record does not match its schema. The other records can still be applied. */
@@ -115,7 +127,7 @@ export async function decodeChangeFile(bytes: Uint8Array): Promise<DecodedFile |
     let batch: SyncRecord[] = [];
     let batchByteCount = 0;
     let record: SyncRecord | undefined;
-    const file: DecodedFile = { batches: [batch], isComplete: true };
+    const file: DecodedFile = { time: header.data.time, batches: [batch], isComplete: true };
     for (const line of lines) {
         await yieldWhenDue();
         const { data } = lineSchema.safeParse(parseLine(line));

@@ -1,5 +1,6 @@
 import { recordAppliedFile } from '@/stores/db/sync/change-files';
 import { applyRecords } from '@/stores/db/sync/exchange-records';
+import { advanceSyncTime } from '@/stores/db/sync/replica';
 import { logError } from '@/utils/log-error';
 import { isStorageFullError } from '@/utils/storage-full-error';
 import { SyncStoreError } from '@/utils/sync-store-error';
@@ -25,6 +26,7 @@ async function applyFile(
 ): Promise<boolean> {
     const file = await decodeChangeFile(bytes);
     if (!file) return false;
+    await store.write((transaction) => advanceSyncTime(transaction, file.time));
     let { isComplete } = file;
     for (const batch of file.batches) {
         try {

@@ -7,7 +7,7 @@ import {
     getPendingRecords,
     type PendingRecord,
 } from '@/stores/db/sync/pending-records';
-import { getReplicaId } from '@/stores/db/sync/replica';
+import { getReplicaId, getSyncTime } from '@/stores/db/sync/replica';
 import type { SyncRecord } from '@/stores/db/sync/sync-records';
 import type { Transaction } from '@/stores/db/transaction';
 import {
@@ -76,7 +76,8 @@ export async function pushChanges(session: SyncSession): Promise<number> {
         session.reportProgress?.({ direction: 'upload', completedCount, totalCount });
         await assertAccountAvailable(session);
         const name = createFileName(replicaId, services.device.createUuid());
-        await services.syncStore.pushChanges(name, encodeChangeFile(lines));
+        const time = await store.write(getSyncTime);
+        await services.syncStore.pushChanges(name, encodeChangeFile(lines, time));
         await store.write((transaction) => recordUpload(transaction, { ...upload, name }));
         completedCount = Math.min(completedCount + upload.records.length, totalCount);
         fileCount += 1;

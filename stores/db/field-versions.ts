@@ -1,6 +1,7 @@
 import { createClockValue } from './hybrid-clock';
 import { recordUserEdit } from './sync/item-records';
 import { enqueueRecords, type RecordType } from './sync/pending-records';
+import { getSyncTime } from './sync/replica';
 import { IN_JSON_ARRAY, selectValues, type Transaction } from './transaction';
 
 export type WriteSource = 'auto' | 'user';
@@ -64,7 +65,7 @@ export async function recordFieldWrite(
         [recordType, fieldGroup, recordIdsJson]
     );
     const clock = createClockValue(
-        transaction.time,
+        await getSyncTime(transaction),
         transaction.replicaId,
         previous?.clock ?? null
     );

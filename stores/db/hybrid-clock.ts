@@ -2,9 +2,8 @@
  * Hybrid logical clock values: `<milliseconds>-<counter>-<replica>`, fixed-width hexadecimal, so
  * that text order is clock order.
  *
- * A new value is greater than the one it replaces, whatever the wall clock says. It follows only
- * that value, not everything the device has seen, so a wrong clock on one device does not spread
- * to the fields that the device never wrote.
+ * A new value is greater than the one it replaces, whatever the time says. The time is the sync
+ * time of `sync/replica.ts`, which orders writes that have not seen each other.
  */
 
 export const CLOCK_VALUE_PATTERN = /^[\da-f]{12}-[\da-f]{4}-[\da-f]{12}$/;

@@ -11,6 +11,7 @@ import { enqueueJobs, JOB_PRIORITIES, JOB_TYPES, type JobPriority, type JobType 
 import { allocateSortKeys } from './sort-keys';
 import { insertItemRecords } from './sync/item-records';
 import { enqueueRecords } from './sync/pending-records';
+import { getSyncTime } from './sync/replica';
 import { createTagRows, getTagFieldGroup, type NewTag } from './tags';
 import { findOrCreateTopic } from './topics';
 import { insertRows, type Transaction } from './transaction';
@@ -166,7 +167,7 @@ async function insertTagAndVersionRows(
     transaction: Transaction,
     items: readonly NewItem[]
 ): Promise<void> {
-    const clock = createClockValue(transaction.time, transaction.replicaId, null);
+    const clock = createClockValue(await getSyncTime(transaction), transaction.replicaId, null);
     const tagRows = [];
     const versionRows = [];
     for (const item of items) {

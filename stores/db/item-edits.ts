@@ -19,17 +19,21 @@ export function setItemTitle(
     return writeItemFields(transaction, [itemId], 'title', { title, titleSource });
 }
 
-/** An empty `note` removes it. Only a note with the source `user` counts as a user edit. */
+/**
+ * An empty `note` removes it. Only a note with the source `user` counts as a user edit. `baseNote`
+ * is the text that the user edited; a different note that arrived meanwhile stays as a conflict.
+ */
 export async function setItemNote(
     transaction: Transaction,
     itemId: string,
     note: string,
-    source: WriteSource = 'user'
+    source: WriteSource = 'user',
+    baseNote?: string
 ): Promise<void> {
     const [current] = await readItemFields(transaction, [itemId], 'note');
     if (!current) return;
     await writeItemFields(transaction, [itemId], 'note', { note: note || null });
-    await recordNoteEdit(transaction, itemId, current.note, note || null);
+    await recordNoteEdit(transaction, itemId, baseNote ?? current.note, note || null);
     if (source === 'user') await recordUserEdit(transaction, [itemId]);
 }
 

@@ -15,7 +15,7 @@ export interface Write {
     id: number;
     url: string;
     author: string;
-    wallTime: number;
+    time: number;
     /** The earlier writes to the item that the author had seen. */
     seenIds: number[];
     isUserEdit: boolean;
@@ -50,7 +50,7 @@ function getLatestVersions(versions: Version[]): Version[] {
     return versions.filter((version) => String(version.order) === String(latest?.order));
 }
 
-/** Orders each write of `field` by its wall time, but after the version that it replaced. */
+/** Orders each write of `field` by its time, but after the version that it replaced. */
 function getVersions(writes: Write[], field: Field): Version[] {
     const versions: Version[] = [];
     for (const write of writes) {
@@ -63,9 +63,7 @@ function getVersions(writes: Write[], field: Field): Version[] {
         const { rank = 0 } = change;
         if (rank < seenRank) continue;
         const order: Version['order'] =
-            write.wallTime > seenTime
-                ? [rank, write.wallTime, 0]
-                : [rank, seenTime, seenCounter + 1];
+            write.time > seenTime ? [rank, write.time, 0] : [rank, seenTime, seenCounter + 1];
         versions.push({ ...change, writeId: write.id, order });
     }
     return versions;

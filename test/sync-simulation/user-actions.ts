@@ -15,6 +15,7 @@ import { getTopicSummaries } from '@/stores/db/label-queries';
 import { purgeItems } from '@/stores/db/purge';
 import { setSetting } from '@/stores/db/settings';
 import { dismissConflictingNote } from '@/stores/db/sync/note-versions';
+import { getSyncTime } from '@/stores/db/sync/replica';
 import { writeTag } from '@/stores/db/tags';
 import {
     findOrCreateTopic,
@@ -72,7 +73,7 @@ async function logWrite(
         id,
         url: item.url,
         author: device.getInstallationName(),
-        wallTime: transaction.time,
+        time: await getSyncTime(transaction),
         seenIds: item.writeIds,
         hasAttachment: item.local.paths.every((path) => device.files.has(path)),
     });

@@ -171,7 +171,9 @@ CREATE TABLE replica (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     device_id TEXT NOT NULL,
     replica_id TEXT NOT NULL,
-    edit_number INTEGER NOT NULL
+    edit_number INTEGER NOT NULL DEFAULT 0,
+    -- How far the fastest clock among the user's devices is ahead of this one.
+    clock_offset INTEGER NOT NULL DEFAULT 0
 );
 
 CREATE TABLE pending_records (

@@ -17,10 +17,10 @@ export async function loadReplicaId(database: Database, device: Device): Promise
     );
     if (storedId) return storedId;
     const replicaId = device.createUuid().slice(-REPLICA_ID_LENGTH);
-    await database.runStatement('INSERT OR REPLACE INTO replica VALUES (1, ?, ?, 0)', [
-        deviceId,
-        replicaId,
-    ]);
+    await database.runStatement(
+        'INSERT OR REPLACE INTO replica (id, device_id, replica_id) VALUES (1, ?, ?)',
+        [deviceId, replicaId]
+    );
     return replicaId;
 }
 
@@ -37,4 +37,23 @@ export async function takeEditNumber(transaction: Transaction): Promise<number> 
     );
     if (!row) throw new Error('The replica table is empty; openStore has not run');
     return row.editNumber;
+}
+
+/**
+ * Returns the time that dates versions. All devices follow the fastest clock among them, so their
+ * writes are ordered as they happened even when one clock is wrong.
+ */
+export async function getSyncTime(transaction: Transaction): Promise<number> {
+    const [clockOffset = 0] = await selectValues<number>(
+        transaction,
+        'SELECT clock_offset AS value FROM replica'
+    );
+    return transaction.time + clockOffset;
+}
+
+/** Moves the sync time forward to `remoteTime`, at which another device wrote a change file. */
+export function advanceSyncTime(transaction: Transaction, remoteTime: number): Promise<void> {
+    return transaction.runStatement('UPDATE replica SET clock_offset = max(clock_offset, ?)', [
+        remoteTime - transaction.time,
+    ]);
 }

@@ -84,7 +84,8 @@ const config: ExpoConfig = {
     },
     plugins: [
         'expo-background-task',
-        ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+        // ML Kit's Prompt API needs API level 26.
+        ['expo-build-properties', { android: { minSdkVersion: 26, usesCleartextTraffic: true } }],
         ['expo-font', { fonts: FONT_NAMES.map((name) => `./assets/fonts/${name}.ttf`) }],
         'expo-image',
         [
@@ -112,6 +113,7 @@ const config: ExpoConfig = {
         'expo-video',
         './plugins/with-backup-rules.ts',
         ['./plugins/with-known-regions.ts', LANGUAGE_TAGS],
+        './plugins/without-metrics-uploader.ts',
         '@bacons/apple-targets',
     ],
 };

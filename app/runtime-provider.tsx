@@ -4,6 +4,8 @@ import { ServicesContext } from '@/hooks/use-services';
 import { StoreContext } from '@/hooks/use-store';
 import { InboxImporterContext } from '@/lib/capture/hooks/use-inbox-importer';
 import { TransfersContext } from '@/lib/import-export/hooks/use-transfers';
+import { ModelMonitorContext } from '@/lib/inference/hooks/use-model-status';
+import { SummaryControllerContext } from '@/lib/summary/hooks/use-summary';
 import { SyncControllerContext } from '@/lib/sync/hooks/use-sync-controller';
 import type { Runtime } from './runtime';
 
@@ -21,7 +23,11 @@ export function RuntimeProvider({ runtime, children }: RuntimeProviderProps): Re
                     <InboxImporterContext value={runtime.inboxImporter}>
                         <TransfersContext value={runtime.transfers}>
                             <SyncControllerContext value={runtime.syncController}>
-                                {children}
+                                <ModelMonitorContext value={runtime.modelMonitor}>
+                                    <SummaryControllerContext value={runtime.summaryController}>
+                                        {children}
+                                    </SummaryControllerContext>
+                                </ModelMonitorContext>
                             </SyncControllerContext>
                         </TransfersContext>
                     </InboxImporterContext>

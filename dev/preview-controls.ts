@@ -4,7 +4,9 @@ import { billingSetting } from './browser/billing';
 import type { BrowserServices } from './browser/browser-services';
 import { clockOffsetDaysSetting } from './browser/clock';
 import { languageSetting, platformSetting } from './browser/device';
+import { ocrSetting } from './browser/image-analysis';
 import { type LibraryName, replaceLibrary } from './browser/library-loader';
+import { inferenceSetting, modelSetting } from './browser/local-model';
 import { networkSetting } from './browser/network-monitor';
 import { cloudAccountSetting, cloudSetting } from './browser/sync-store';
 import { frameSetting } from './panel/frame-layout';
@@ -22,8 +24,11 @@ export function createPreviewControls(services: BrowserServices) {
             cloud: cloudSetting,
             cloudAccount: cloudAccountSetting,
             frame: frameSetting,
+            inference: inferenceSetting,
             language: languageSetting,
+            model: modelSetting,
             network: networkSetting,
+            ocr: ocrSetting,
             platform: platformSetting,
         },
         replaceLibrary: (libraryName: LibraryName) => replaceLibrary(services, libraryName),

@@ -1,5 +1,7 @@
 import { fetch } from 'expo/fetch';
 import { Paths } from 'expo-file-system';
+import { getImageAnalysisModule } from '@/modules/image-analysis/image-analysis-module';
+import { getLanguageModelModule } from '@/modules/language-model/language-model-module';
 import type { Services } from '@/services/services';
 import { systemClock } from '@/utils/system-clock';
 import { createAppLifecycle } from './app-lifecycle';
@@ -9,13 +11,16 @@ import { device } from './device';
 import { externalApps } from './external-apps';
 import { filePicker } from './file-picker';
 import { createFileStore } from './file-store';
+import { createImageLabeler } from './image-labeler';
 import { imageProcessor } from './image-processor';
+import { createLocalModel } from './local-model/local-model';
 import { createNetworkMonitor } from './network-monitor';
 import { createPageFetcher } from './page-fetcher';
 import { createPageRenderer } from './page-renderer/page-renderer';
 import { Pager } from './pager';
 import { createShareInbox } from './share-inbox';
 import { createSyncStore } from './sync-store';
+import { createTextReader } from './text-reader';
 
 /** Returns the real services. Call it once per process. */
 export function createPlatformServices(): Services {
@@ -29,7 +34,9 @@ export function createPlatformServices(): Services {
         externalApps,
         filePicker,
         fileStore,
+        imageLabeler: createImageLabeler(getImageAnalysisModule()),
         imageProcessor,
+        localModel: createLocalModel(getLanguageModelModule(), device),
         networkMonitor: createNetworkMonitor(),
         pageFetcher: createPageFetcher(fetch, {
             // Many sites refuse the default agents of OkHttp and CFNetwork.
@@ -40,5 +47,6 @@ export function createPlatformServices(): Services {
         Pager,
         shareInbox: createShareInbox(),
         syncStore: createSyncStore(fileStore, systemClock),
+        textReader: createTextReader(getImageAnalysisModule(), device),
     };
 }

@@ -8,7 +8,9 @@ const SERVICE_NAMES = [
 ];
 const RECEIVER_NAMES = ['scheduling.jobscheduling.AlarmManagerSchedulerBroadcastReceiver'];
 
-function createRemoval(className: string): { $: { 'android:name': string; 'tools:node': 'remove' } } {
+function createRemoval(className: string): {
+    $: { 'android:name': string; 'tools:node': 'remove' };
+} {
     return { $: { 'android:name': `${PACKAGE_NAME}.${className}`, 'tools:node': 'remove' } };
 }
 

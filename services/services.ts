@@ -6,13 +6,16 @@ import type { Device } from './device';
 import type { ExternalApps } from './external-apps';
 import type { FilePicker } from './file-picker';
 import type { FileStore } from './file-store';
+import type { ImageLabeler } from './image-labeler';
 import type { ImageProcessor } from './image-processor';
+import type { LocalModel } from './local-model';
 import type { NetworkMonitor } from './network-monitor';
 import type { PageFetcher } from './page-fetcher';
 import type { PageRenderer } from './page-renderer';
 import type { Pager } from './pager';
 import type { ShareInbox } from './share-inbox';
 import type { SyncStore } from './sync-store';
+import type { TextReader } from './text-reader';
 
 /** Everything that the app needs from a device. An entry point creates one set per process. */
 export interface Services {
@@ -24,11 +27,14 @@ export interface Services {
     externalApps: ExternalApps;
     filePicker: FilePicker;
     fileStore: FileStore;
+    imageLabeler: ImageLabeler;
     imageProcessor: ImageProcessor;
+    localModel: LocalModel;
     networkMonitor: NetworkMonitor;
     pageFetcher: PageFetcher;
     pageRenderer: PageRenderer;
     Pager: Pager;
     shareInbox: ShareInbox;
     syncStore: SyncStore;
+    textReader: TextReader;
 }

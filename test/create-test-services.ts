@@ -10,11 +10,14 @@ import { createFakeClock } from './fakes/clock';
 import { createFakeDevice } from './fakes/device';
 import { createFakeExternalApps } from './fakes/external-apps';
 import { createFakeFilePicker } from './fakes/file-picker';
+import { createFakeImageLabeler } from './fakes/image-labeler';
+import { createFakeLocalModel } from './fakes/local-model';
 import { createFakeNetworkMonitor } from './fakes/network-monitor';
 import { createFakePageFetcher } from './fakes/page-fetcher';
 import { createFakePageRenderer } from './fakes/page-renderer';
 import { createFakeShareInbox } from './fakes/share-inbox';
 import { createFakeCloud, createFakeSyncStore } from './fakes/sync-store';
+import { createFakeTextReader } from './fakes/text-reader';
 
 export type TestServices = ReturnType<typeof createTestServices>;
 
@@ -34,12 +37,16 @@ export function createTestServices({ cloud = createFakeCloud() } = {}) {
         externalApps: createFakeExternalApps(),
         filePicker: createFakeFilePicker(),
         fileStore,
+        imageLabeler: createFakeImageLabeler(),
         imageProcessor: createNodeImageProcessor(),
+        // Without a model, a test's items keep the topics and tags that it gives them.
+        localModel: createFakeLocalModel(clock, 'unsupportedDevice'),
         networkMonitor,
         pageFetcher: createFakePageFetcher(networkMonitor),
         pageRenderer: createFakePageRenderer(),
         shareInbox: createFakeShareInbox(createNodeFileStore(join(directory, 'shared'))),
         syncStore: createFakeSyncStore({ fileStore, cloud, clock }),
+        textReader: createFakeTextReader(),
     };
 }
 

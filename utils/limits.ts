@@ -14,4 +14,10 @@ export const LIMITS = {
     importByteCount: 100 * MEGABYTE,
     /** The characters that can be typed for a topic name or a tag. */
     labelLength: 60,
+    automaticTagCount: 6,
+    /** For one classification, and for one summary from request to result. */
+    inferenceTimeoutMs: 60_000,
+    minSummarizedWordCount: 200,
+    minSummaryPointCount: 3,
+    maxSummaryPointCount: 6,
 } as const;

@@ -7,7 +7,9 @@ import { acquireDeviceName, createBrowserDevice } from './device';
 import { browserExternalApps } from './external-apps';
 import { browserFilePicker } from './file-picker';
 import { openBrowserFileStore } from './file-store';
+import { fixedImageLabeler, settingTextReader } from './image-analysis';
 import { canvasImageProcessor } from './image-processor';
+import { createBrowserLocalModel } from './local-model';
 import { settingNetworkMonitor } from './network-monitor';
 import { proxyPageFetcher } from './page-fetcher';
 import { framePageRenderer } from './page-renderer';
@@ -28,13 +30,16 @@ export async function createBrowserServices() {
         externalApps: browserExternalApps,
         filePicker: browserFilePicker,
         fileStore,
+        imageLabeler: fixedImageLabeler,
         imageProcessor: canvasImageProcessor,
+        localModel: createBrowserLocalModel(),
         networkMonitor: settingNetworkMonitor,
         pageFetcher: proxyPageFetcher,
         pageRenderer: framePageRenderer,
         Pager: BrowserPager,
         shareInbox: await openBrowserShareInbox(`${deviceName}:inbox`),
         syncStore: createBrowserSyncStore(fileStore, offsetClock),
+        textReader: settingTextReader,
     } satisfies Services;
 }
 

@@ -3,6 +3,7 @@ import type { PreviewControls } from '@/dev/preview-controls';
 import { AccountSection } from './sections/account-section';
 import { DeviceSection } from './sections/device-section';
 import { LibrarySection } from './sections/library-section';
+import { ModelSection } from './sections/model-section';
 import { ShareSection } from './sections/share-section';
 
 interface DevPanelProps {
@@ -26,6 +27,7 @@ export function DevPanel({ controls, onShared, onClose }: DevPanelProps): ReactE
             <ShareSection controls={controls} onShared={onShared} />
             <LibrarySection controls={controls} />
             <DeviceSection controls={controls} />
+            <ModelSection controls={controls} />
             <AccountSection controls={controls} />
         </aside>
     );

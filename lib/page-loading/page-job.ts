@@ -2,6 +2,7 @@ import type { JobAttempt, JobHandler, JobOutcome } from '@/lib/jobs/job-handler'
 import { getItem } from '@/stores/db/item-queries';
 import { setItemStatuses } from '@/stores/db/item-statuses';
 import { enqueueJobs, JOB_PRIORITIES } from '@/stores/db/jobs';
+import { queueClassification } from '@/stores/db/organizing-jobs';
 import { getPendingCoverUrls, setPendingCoverUrls } from '@/stores/db/page-loads';
 import type { Transaction } from '@/stores/db/transaction';
 import { logError } from '@/utils/log-error';
@@ -51,7 +52,7 @@ async function loadPage(context: PageContext, attempt: JobAttempt): Promise<JobO
         await saveFailure(transaction, itemId, result);
         // Retries can take days, so the first failure lets classification use what is known.
         if (item.pageStatus === 'pending' && item.fetchedAt === null) {
-            await enqueueJobs(transaction, 'classification', [itemId], priority);
+            await queueClassification(transaction, [itemId], priority);
         }
     });
     return result.status === 'gone' ? 'done' : 'retry';

@@ -4,7 +4,8 @@ import { writeItemFields } from '@/stores/db/item-fields';
 import { getItem } from '@/stores/db/item-queries';
 import { setItemStatuses } from '@/stores/db/item-statuses';
 import type { Item } from '@/stores/db/item-types';
-import { enqueueJobs, type JobPriority } from '@/stores/db/jobs';
+import type { JobPriority } from '@/stores/db/jobs';
+import { queueClassification } from '@/stores/db/organizing-jobs';
 import { setTextStatus } from '@/stores/db/page-loads';
 import type { Store } from '@/stores/db/store';
 import type { Transaction } from '@/stores/db/transaction';
@@ -74,7 +75,7 @@ export async function savePage(
         if (!item) return;
         await storeCoverUrls(transaction, await writePage(transaction, item, page, textFields));
         if (item.fetchedAt === null || textFields.wordCount > item.wordCount) {
-            await enqueueJobs(transaction, 'classification', [itemId], priority);
+            await queueClassification(transaction, [itemId], priority);
         }
     });
 }

@@ -11,7 +11,9 @@ const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 const BULLET = /^[-*•] /;
 
 function isLabel(label: string): boolean {
-    return label.length <= MAX_LABEL_LENGTH && LETTER_OR_DIGIT.test(label) && !label.includes('://');
+    return (
+        label.length <= MAX_LABEL_LENGTH && LETTER_OR_DIGIT.test(label) && !label.includes('://')
+    );
 }
 
 function isPoint(point: string): boolean {

@@ -71,3 +71,26 @@ export async function setSummaryContent(
     });
     await updateSummaryColumns(transaction, itemId, content);
 }
+
+/** Returns to the state before the latest request: the earlier summary, or none. */
+export async function clearSummaryRequest(transaction: Transaction, itemId: string): Promise<void> {
+    await transaction.runStatement(
+        'DELETE FROM summaries WHERE item_id = ? AND created_at IS NULL',
+        [itemId]
+    );
+    await transaction.runStatement(`UPDATE summaries SET state = 'ready' WHERE item_id = ?`, [
+        itemId,
+    ]);
+    transaction.reportChange([], [itemId]);
+}
+
+/** Call at launch, when a summary can be `running` only because its process was killed. */
+export async function failRunningSummaries(transaction: Transaction): Promise<void> {
+    const rows = await transaction.getRows<{ itemId: string }>(
+        `UPDATE summaries SET state = 'failed' WHERE state = 'running' RETURNING item_id AS itemId`
+    );
+    transaction.reportChange(
+        [],
+        rows.map((row) => row.itemId)
+    );
+}

@@ -10,6 +10,11 @@ export interface NewTag {
     isRemoved?: boolean;
 }
 
+interface TagWrite extends NewTag {
+    /** For a removal throughout the library: the tag's new label, or '' when it was deleted. */
+    replacedBy?: string;
+}
+
 export type TagRow = {
     item_id: string;
     label_key: string;
@@ -44,7 +49,7 @@ export function createTagRows(itemId: string, tags: readonly NewTag[]): TagRow[]
 export async function writeTag(
     transaction: Transaction,
     itemIds: readonly string[],
-    { label, source, isRemoved = false }: NewTag,
+    { label, source, isRemoved = false, replacedBy }: TagWrite,
     { isUserEdit } = { isUserEdit: source === 'user' }
 ): Promise<void> {
     const labelKey = getLabelKey(label);
@@ -57,14 +62,21 @@ export async function writeTag(
         isUserEdit,
     });
     await transaction.runStatement(
-        `INSERT INTO tags (item_id, label_key, label, source, is_removed, position)
-         SELECT value, ?, ?, ?, ?,
+        `INSERT INTO tags (item_id, label_key, label, source, is_removed, replaced_by, position)
+         SELECT value, ?, ?, ?, ?, ?,
             (SELECT coalesce(max(position) + 1, 0) FROM tags WHERE item_id = value)
          FROM json_each(?) WHERE true
          ON CONFLICT DO UPDATE SET label = excluded.label, source = excluded.source,
-            is_removed = excluded.is_removed,
+            is_removed = excluded.is_removed, replaced_by = excluded.replaced_by,
             position = iif(is_removed, excluded.position, position)`,
-        [labelKey, cleanLabel(label), source, Number(isRemoved), JSON.stringify(acceptedIds)]
+        [
+            labelKey,
+            cleanLabel(label),
+            source,
+            Number(isRemoved),
+            replacedBy ?? null,
+            JSON.stringify(acceptedIds),
+        ]
     );
     transaction.reportChange(['tags', 'search'], acceptedIds);
 }
@@ -83,7 +95,12 @@ function getTaggedItemIds(transaction: Transaction, label: string): Promise<stri
 /** Removes a tag from every item. */
 export async function deleteTag(transaction: Transaction, label: string): Promise<void> {
     const itemIds = await getTaggedItemIds(transaction, label);
-    await writeTag(transaction, itemIds, { label, source: 'user', isRemoved: true }, LIBRARY_WIDE);
+    await writeTag(
+        transaction,
+        itemIds,
+        { label, source: 'user', isRemoved: true, replacedBy: '' },
+        LIBRARY_WIDE
+    );
 }
 
 /** Renames a tag on every item. Renaming onto an existing tag merges the two. */
@@ -98,7 +115,7 @@ export async function renameTag(
         await writeTag(
             transaction,
             itemIds,
-            { label, source: 'user', isRemoved: true },
+            { label, source: 'user', isRemoved: true, replacedBy: cleanLabel(newLabel) },
             LIBRARY_WIDE
         );
     }

@@ -73,7 +73,8 @@ export function createFakeLocalModel(clock: Clock, initialStatus: ModelStatus): 
         },
         classifyText: (text, language, knownLabels) =>
             runInference({ type: 'classification', text, language, knownLabels }, classification),
-        summarizeText: (text, language) => runInference({ type: 'summary', text, language }, points),
+        summarizeText: (text, language) =>
+            runInference({ type: 'summary', text, language }, points),
         setStatus(value) {
             status = value;
         },

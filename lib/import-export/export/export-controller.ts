@@ -1,9 +1,9 @@
 import { Mutex } from 'async-mutex';
 import { formatISO } from 'date-fns/formatISO';
-import { createObservableState, type ObservableState } from '@/lib/import-export/observable-state';
 import { deleteReservedFiles, reserveTransferDirectory } from '@/lib/import-export/reserved-files';
 import type { TransferContext } from '@/lib/import-export/transfer-context';
 import { logError } from '@/utils/log-error';
+import { createObservableState, type ObservableState } from '@/utils/observable-state';
 import { isStorageFullError } from '@/utils/storage-full-error';
 import type { ExportResult } from './export-batches';
 import { type ExportFormat, exportLibrary } from './export-library';

@@ -1,12 +1,12 @@
 import { Mutex } from 'async-mutex';
 import { ImportError } from '@/lib/import-export/import-error';
-import { createObservableState, type ObservableState } from '@/lib/import-export/observable-state';
 import type { DateOrder } from '@/lib/import-export/parsing/dates';
 import { assertImportByteCount } from '@/lib/import-export/parsing/parse-archive';
 import { deleteReservedFiles, reserveTransferDirectory } from '@/lib/import-export/reserved-files';
 import type { TransferContext } from '@/lib/import-export/transfer-context';
 import type { PickedFile } from '@/services/file-picker';
 import { logError } from '@/utils/log-error';
+import { createObservableState, type ObservableState } from '@/utils/observable-state';
 import { isStorageFullError } from '@/utils/storage-full-error';
 import { createEmptyReport, type ImportPlan } from './import-plan';
 import { getProcessedCount, type ImportFailure, type ImportState } from './import-state';

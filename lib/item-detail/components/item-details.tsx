@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { SortStatusLine } from '@/lib/classification/components/sort-status-line';
+import { OcrStatusNotice } from '@/lib/ocr/components/ocr-status-notice';
+import { SummarySection } from '@/lib/summary/components/summary-section';
 import type { Item } from '@/stores/db/item-types';
 import { ItemFacts } from './item-facts';
 import { ItemTags } from './item-tags';
@@ -18,8 +21,11 @@ export function ItemDetails({ item }: { item: Item }): ReactElement {
                 <ItemFacts item={item} />
                 <TopicAndColor item={item} />
                 <ItemTags item={item} />
+                <SortStatusLine item={item} />
             </View>
             <PageStatusNotice item={item} />
+            <SummarySection item={item} />
+            <OcrStatusNotice item={item} />
             <RecognizedText item={item} />
             <NoteField item={item} />
         </View>

@@ -6,6 +6,9 @@ import { GroupedRow, GroupedSection, IconTile } from '@/components/ui/grouped-li
 import { Switch } from '@/components/ui/switch';
 import { useAction } from '@/hooks/use-action';
 import { useSettings } from '@/hooks/use-settings';
+import { SortSkippedRow } from '@/lib/classification/components/sort-skipped-row';
+import { ModelDownloadRow } from '@/lib/inference/components/model-download-row';
+import { ModelNote } from '@/lib/inference/components/model-note';
 import { type Settings, setSetting } from '@/stores/db/settings';
 
 const SWITCH_ROWS = [
@@ -13,7 +16,7 @@ const SWITCH_ROWS = [
     { name: 'readScreenshots', icon: ScanText, tileColor: 'orange' },
 ] as const;
 
-export function OrganizingSection({ footer }: { footer?: string }): ReactElement {
+export function OrganizingSection(): ReactElement {
     const { t } = useTranslation('settings');
     const settings = useSettings();
     const runAction = useAction();
@@ -26,7 +29,7 @@ export function OrganizingSection({ footer }: { footer?: string }): ReactElement
     }
 
     return (
-        <GroupedSection title={t('organizing.title')} footer={footer}>
+        <GroupedSection title={t('organizing.title')} footer={<ModelNote />}>
             {SWITCH_ROWS.map(({ name, icon, tileColor }) => (
                 <GroupedRow
                     key={name}
@@ -43,6 +46,8 @@ export function OrganizingSection({ footer }: { footer?: string }): ReactElement
                     }
                 />
             ))}
+            <ModelDownloadRow />
+            <SortSkippedRow />
         </GroupedSection>
     );
 }

@@ -50,6 +50,7 @@ CREATE INDEX items_by_kind ON items (kind_filter, is_archived, sort_key) WHERE d
 CREATE INDEX items_by_color ON items (color, is_archived, sort_key) WHERE deleted_at IS NULL;
 CREATE INDEX items_by_topic ON items (topic_id, deleted_at, is_archived, sort_key);
 CREATE INDEX items_by_creation ON items (created_at) WHERE deleted_at IS NULL;
+CREATE INDEX items_to_classify ON items (sort_status, deleted_at) WHERE sort_status <> 'done';
 CREATE INDEX items_in_trash ON items (deleted_at) WHERE deleted_at IS NOT NULL;
 -- Lets a search filter and count its matches without reading their rows.
 CREATE INDEX items_for_search ON items (sort_key, is_archived, color, kind) WHERE deleted_at IS NULL;
@@ -84,9 +85,12 @@ CREATE TABLE tags (
     source TEXT NOT NULL,
     -- A removed tag with source 'user' was removed by the user, and classification cannot add it.
     is_removed INTEGER NOT NULL,
+    -- Set by a removal throughout the library: the tag's new label, or '' when it was deleted.
+    replaced_by TEXT,
     PRIMARY KEY (item_id, label_key)
 ) WITHOUT ROWID;
 CREATE INDEX tags_by_label ON tags (label_key, label) WHERE is_removed = 0;
+CREATE INDEX replaced_tags ON tags (label_key) WHERE replaced_by IS NOT NULL;
 
 CREATE TABLE summaries (
     item_id TEXT PRIMARY KEY REFERENCES items ON DELETE CASCADE,

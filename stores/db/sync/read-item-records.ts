@@ -44,7 +44,8 @@ const ITEM_JSON = `json_object(
         FROM field_versions WHERE record_type = 'item' AND record_id = items.id),
     'tags', (
         SELECT json_group_array(json_object('labelKey', label_key, 'label', label,
-            'position', position, 'source', source, 'isRemoved', is_removed))
+            'position', position, 'source', source, 'isRemoved', is_removed,
+            'replacedBy', replaced_by))
         FROM tags WHERE item_id = items.id),
     'values', json_object(
         'url', url, 'linkKey', link_key, 'createdAt', created_at, 'language', language,

@@ -73,6 +73,7 @@ const tagSchema = z.object({
     position: z.number().int(),
     source,
     isRemoved: z.literal([0, 1]),
+    replacedBy: z.string().nullable(),
 });
 
 const noteVersionsSchema = z.object({

@@ -175,6 +175,7 @@ async function writeTagRows(
             position: value.position,
             source: value.source,
             is_removed: value.isRemoved,
+            replaced_by: value.replacedBy,
         }))
     );
     await insertRows(transaction, 'INSERT INTO tags', rows);

@@ -1,5 +1,5 @@
 import type { Unsubscribe } from '@/services/subscription';
-import { createEmitter } from '@/utils/emitter';
+import { createEmitter } from './emitter';
 
 export interface ObservableState<State> {
     getState(): State;

@@ -1,0 +1,13 @@
+import { useSyncExternalStore } from 'react';
+import { createRequiredContext } from '@/hooks/required-context';
+import type { ModelMonitor } from '@/lib/inference/model-monitor';
+import type { ModelStatus } from '@/services/local-model';
+
+export const [ModelMonitorContext, useModelMonitor] =
+    createRequiredContext<ModelMonitor>('ModelMonitor');
+
+/** Returns `null` until the status is known. */
+export function useModelStatus(): ModelStatus | null {
+    const { subscribe, getState } = useModelMonitor();
+    return useSyncExternalStore(subscribe, getState);
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/text';
+
+export function SummaryPoints({ points }: { points: readonly string[] }): ReactElement {
+    return (
+        <View role="list" className="gap-2">
+            {points.map((point) => (
+                <View key={point} role="listitem" className="flex-row gap-2">
+                    <Text aria-hidden color="accent" className="min-w-[18px] text-center font-bold">
+                        •
+                    </Text>
+                    <Text selectable className="flex-1">
+                        {point}
+                    </Text>
+                </View>
+            ))}
+        </View>
+    );
+}

@@ -10,7 +10,7 @@ interface StatusNoticeProps {
     icon: IconComponent | null;
     title: string;
     message?: string;
-    action?: { label: string; onPress(): void };
+    action?: { label: string; onPress(): void } | null;
 }
 
 /** A box that says why some content is missing, with the next step if there is one. */

@@ -6,6 +6,8 @@ import type { Action } from '@/components/ui/action-sheet';
 import { useAction } from '@/hooks/use-action';
 import { useServices } from '@/hooks/use-services';
 import { useToast } from '@/hooks/use-toast';
+import { useSortAgainAction } from '@/lib/classification/hooks/use-sort-again-action';
+import { useReadTextAction } from '@/lib/ocr/hooks/use-read-text-action';
 import { useRefreshAction } from '@/lib/reader/hooks/use-page-actions';
 import { getItemText } from '@/stores/db/item-queries';
 import type { Item } from '@/stores/db/item-types';
@@ -18,6 +20,8 @@ export function useMenuActions(item: Item): Action[] {
     const runAction = useAction();
     const showToast = useToast();
     const refreshAction = useRefreshAction(item);
+    const sortAgainAction = useSortAgainAction(item.id);
+    const readTextAction = useReadTextAction(item);
 
     async function copyLink(): Promise<void> {
         await externalApps.setClipboardText(item.url ?? '');
@@ -42,5 +46,7 @@ export function useMenuActions(item: Item): Action[] {
             onPress: () => runAction(copyText, { isAllowedWhenLocked: true }),
         },
         refreshAction,
+        sortAgainAction,
+        readTextAction,
     ]);
 }

@@ -47,8 +47,5 @@ testPreview('shows the first match when a scrolled tag list is filtered', {}, as
 
     await page.getByRole('searchbox', { name: 'Find a tag' }).fill('e');
 
-    await page.waitForFunction(
-        (element) => element?.scrollTop === 0,
-        await list.elementHandle()
-    );
+    await page.waitForFunction((element) => element?.scrollTop === 0, await list.elementHandle());
 });

@@ -36,8 +36,8 @@ export const scenes: Scene[] = [
         await submitName(page, 'Gift Ideas');
         await page.getByText('Created “Gift Ideas”').waitFor();
         await page.getByTestId('label-list').evaluate((list) => {
- list.scrollTop = list.scrollHeight;
-});
+            list.scrollTop = list.scrollHeight;
+        });
     }),
     createTopicScene('menu', (page) => pressButton(page, 'Options for Travel')),
     createTopicScene('name-in-use', async (page) => {

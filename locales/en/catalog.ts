@@ -11,6 +11,7 @@ import settings from './settings.json';
 import sync from './sync.json';
 import topics from './topics.json';
 import trash from './trash.json';
+import windows from './windows.json';
 
 export const catalog = {
     calendar,
@@ -26,4 +27,5 @@ export const catalog = {
     sync,
     topics,
     trash,
+    windows,
 };

@@ -30,8 +30,11 @@ export function createTopicLabel(topic: TopicSummary): Label {
     return { ...topic, type: 'topic', nameKey: getLabelKey(name), foldedName: foldText(name) };
 }
 
-/** Returns every tag, the most used first. It reads in pages, so that other work runs in between. */
-export async function readTagLabels(reader: RowReader): Promise<Label[]> {
+/**
+ * Returns every tag, the most used first. It reads in pages, so that other work runs in between,
+ * and ends with an incomplete list once `signal` is aborted.
+ */
+export async function readTagLabels(reader: RowReader, signal?: AbortSignal): Promise<Label[]> {
     const labels: Label[] = [];
     let pageSize: number;
     do {
@@ -42,7 +45,7 @@ export async function readTagLabels(reader: RowReader): Promise<Label[]> {
         }
         pageSize = page.length;
         await yieldWhenDue();
-    } while (pageSize === TAG_PAGE_SIZE);
+    } while (pageSize === TAG_PAGE_SIZE && !signal?.aborted);
     // Integer keys are listed in ascending order, so this is a stable sort in linear time.
     const groups = Object.values(groupBy(labels, 'itemCount'));
     return groups.reverse().flat();

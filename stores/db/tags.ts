@@ -2,7 +2,7 @@ import uniqBy from 'lodash/uniqBy';
 import { cleanLabel, getLabelKey } from '@/utils/label-key';
 import { recordFieldWrite, SOURCE_RANKS, type WriteSource } from './field-versions';
 import { filterExistingItemIds } from './item-fields';
-import { selectValues, type Transaction } from './transaction';
+import { IN_JSON_ARRAY, selectValues, type Transaction } from './transaction';
 
 export interface NewTag {
     label: string;
@@ -120,4 +120,11 @@ export async function renameTag(
         );
     }
     await writeTag(transaction, itemIds, { label: newLabel, source: 'user' }, LIBRARY_WIDE);
+    // A card shows only the first tags, so the new label takes the position of the old one.
+    await transaction.runStatement(
+        `UPDATE tags SET position = min(tags.position, old_tags.position) FROM tags AS old_tags
+         WHERE tags.label_key = ? AND old_tags.label_key = ? AND old_tags.item_id = tags.item_id
+            AND tags.item_id ${IN_JSON_ARRAY}`,
+        [getLabelKey(newLabel), getLabelKey(label), JSON.stringify(itemIds)]
+    );
 }

@@ -11,9 +11,11 @@ import {
 } from '@/lib/topics/labels';
 import type { NewItem } from '@/stores/db/insert-items';
 import { getItemIds } from '@/stores/db/item-lists';
+import { getItem } from '@/stores/db/item-queries';
 import { getTopicSummaries } from '@/stores/db/label-queries';
 import type { Store } from '@/stores/db/store';
 import { TAG_PAGE_SIZE } from '@/stores/db/tag-summaries';
+import { renameTag } from '@/stores/db/tags';
 import { openTestStore } from '@/test/create-test-services';
 import { insertTestItem } from '@/test/insert-test-item';
 
@@ -119,6 +121,15 @@ test('reads every tag when there are several pages of them', async () => {
     await insertTestItem(store, { tags });
 
     expect(await readTagLabels(store)).toHaveLength(tagCount);
+});
+
+test('keeps the position of a renamed tag on its item', async () => {
+    const tags = ['figs', 'baking'].map((label) => ({ label, source: 'auto' as const }));
+    const itemId = await insertTestItem(store, { tags });
+
+    await store.write((transaction) => renameTag(transaction, 'figs', 'fruit'));
+
+    expect(await getItem(store, itemId)).toMatchObject({ tags: ['fruit', 'baking'] });
 });
 
 test('leaves out a tag that only trashed items have', async () => {

@@ -3,6 +3,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PixelRatio } from 'react-native';
+import { LARGE_FONT_SCALE } from '@/components/grid-columns';
 import { type Action, ActionSheet } from '@/components/ui/action-sheet';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Sheet } from '@/components/ui/sheet';
@@ -96,10 +98,12 @@ function RenameSheet({ type, labels, editor }: LabelDialogsProps): ReactElement 
 function MergeSheet({ labels, editor }: LabelDialogsProps): ReactElement {
     const { t } = useTranslation('topics');
     const label = editor.step?.name === 'merge' ? editor.step.label : undefined;
+    // A title of several lines would leave no room for the list.
+    const hasLargeText = PixelRatio.getFontScale() >= LARGE_FONT_SCALE;
     return (
         <Sheet
             isOpen={label !== undefined}
-            title={t('merge.pickerTitle', { name: label?.name ?? '' })}
+            title={hasLargeText ? t('merge.action') : t('merge.pickerTitle', { name: label?.name })}
             layout="list"
             onClose={editor.close}
         >

@@ -71,7 +71,7 @@ export function LabelList({ type, labels, editor }: LabelListProps): ReactElemen
     return (
         <>
             {(labels.length > MAX_UNFILTERED_COUNT || text !== '') && (
-                <View className="pb-1.5 pt-1" style={{ paddingHorizontal }}>
+                <View className="w-full max-w-[465px] pb-1.5 pt-1" style={{ paddingHorizontal }}>
                     <SearchField
                         value={text}
                         placeholder={t(`${type}.filter`)}

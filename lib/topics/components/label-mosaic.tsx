@@ -2,12 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import Folder from 'lucide-react-native/icons/folder';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
-import { StyleSheet, useColorScheme, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LocalImage } from '@/components/local-image';
+import { TintedIcon } from '@/components/tinted-icon';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import type { Label } from '@/lib/topics/labels';
 import { getTagCoverPaths } from '@/stores/db/tag-summaries';
-import { getHostTint } from '@/theme/host-tints';
 
 export const LABEL_ICONS = { topic: Folder, tag: Tag };
 
@@ -36,19 +36,6 @@ function CoverTile({ path, flex }: { path: string | undefined; flex: number }): 
     );
 }
 
-function IconTile({ label, iconSize }: { label: Label; iconSize: number }): ReactElement {
-    const tint = getHostTint(label.nameKey, useColorScheme() === 'dark' ? 'dark' : 'light');
-    const LabelIcon = LABEL_ICONS[label.type];
-    return (
-        <View
-            className="flex-1 items-center justify-center"
-            style={{ backgroundColor: tint?.background }}
-        >
-            <LabelIcon size={iconSize} color={tint?.foreground} strokeWidth={1.75} />
-        </View>
-    );
-}
-
 /** The newest cover, beside up to two more. A label without covers has a tinted icon. */
 export function LabelMosaic({ label, size }: { label: Label; size: MosaicSize }): ReactElement {
     const coverPaths = useCoverPaths(label);
@@ -56,7 +43,11 @@ export function LabelMosaic({ label, size }: { label: Label; size: MosaicSize })
     return (
         <View aria-hidden className="flex-row gap-0.5 overflow-hidden" style={SIZES[size]}>
             {coverPaths?.length === 0 ? (
-                <IconTile label={label} iconSize={SIZES[size].height * 0.4} />
+                <TintedIcon
+                    icon={LABEL_ICONS[label.type]}
+                    size={SIZES[size].height * 0.4}
+                    tintKey={label.nameKey}
+                />
             ) : (
                 <CoverTile path={firstPath} flex={otherPaths.length > 1 ? 2 : 1} />
             )}

@@ -36,7 +36,8 @@ export function useLabelEditor(): LabelEditor {
     ): Promise<void> {
         const { isDone } = await runAction((store) => store.write(write));
         if (!isDone) return;
-        setStep(null);
+        // The user may have opened another step during a long write.
+        setStep((currentStep) => (currentStep === step ? null : currentStep));
         showToast({ message, icon: Check });
     }
 
@@ -54,12 +55,20 @@ export function useLabelEditor(): LabelEditor {
                 (transaction) => renameLabel(transaction, label, name),
                 t('rename.done', { name })
             ),
-        mergeLabel: (label, target) =>
-            writeEdit(
+        // A question closes before its write, so that a second press cannot repeat it.
+        mergeLabel(label, target) {
+            setStep(null);
+            return writeEdit(
                 (transaction) => mergeLabel(transaction, label, target),
                 t('merge.done', { name: target.name })
-            ),
-        deleteLabel: (label) =>
-            writeEdit((transaction) => deleteLabel(transaction, label), t(`${label.type}.deleted`)),
+            );
+        },
+        deleteLabel(label) {
+            setStep(null);
+            return writeEdit(
+                (transaction) => deleteLabel(transaction, label),
+                t(`${label.type}.deleted`)
+            );
+        },
     };
 }

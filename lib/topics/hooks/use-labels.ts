@@ -13,7 +13,7 @@ export function useLabels(type: LabelType): Label[] | undefined {
     const isFocused = useIsFocused();
     const { data: tagLabels } = useQuery({
         queryKey: ['tagLabels'],
-        queryFn: () => readTagLabels(store),
+        queryFn: ({ signal }) => readTagLabels(store, signal),
         meta: { scopes: ['tags', 'membership'] },
         // Counting reads every tagged item, so it must not follow writes while the list is hidden.
         enabled: isFocused && type === 'tag',

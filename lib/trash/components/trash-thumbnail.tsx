@@ -1,38 +1,34 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { HostTile } from '@/components/item-card/host-tile';
 import { KIND_ICONS } from '@/components/item-card/kind-icons';
 import { LocalImage } from '@/components/local-image';
-import { Icon } from '@/components/ui/icon';
+import { TintedIcon } from '@/components/tinted-icon';
+import { useWindowWidth } from '@/hooks/use-window-size';
 import type { ItemCard } from '@/stores/db/item-types';
-import { mergeClasses } from '@/theme/merge-classes';
+import { getUrlHost } from '@/utils/url-host';
 
-function ThumbnailContent({ card }: { card: ItemCard }): ReactElement {
-    const { cover, kind, url, siteName } = card;
-    if (cover) {
-        return (
-            <LocalImage
-                path={cover.path}
-                fallback="icon"
-                contentPosition={kind === 'screenshot' ? 'top' : 'center'}
-                style={StyleSheet.absoluteFill}
-            />
-        );
-    }
-    if (url && kind !== 'text') return <HostTile url={url} siteName={siteName} />;
-    return <Icon icon={KIND_ICONS[kind]} size={26} color="muted" strokeWidth={1.75} />;
-}
+/** In a narrower window the thumbnail shrinks, so that a row's two buttons fit on one line. */
+const FULL_SIZE_MIN_WIDTH = 360;
 
 export function TrashThumbnail({ card }: { card: ItemCard }): ReactElement {
+    const { cover, kind, url } = card;
+    const size = useWindowWidth() < FULL_SIZE_MIN_WIDTH ? 72 : 88;
     return (
         <View
             aria-hidden
-            className={mergeClasses(
-                'h-[88px] w-[88px] items-center justify-center overflow-hidden rounded-card',
-                card.kind === 'text' ? 'bg-text-card-background' : 'bg-fill'
-            )}
+            className="overflow-hidden rounded-card bg-fill"
+            style={{ width: size, height: size }}
         >
-            <ThumbnailContent card={card} />
+            {cover ? (
+                <LocalImage
+                    path={cover.path}
+                    fallback="icon"
+                    contentPosition={kind === 'screenshot' ? 'top' : 'center'}
+                    style={StyleSheet.absoluteFill}
+                />
+            ) : (
+                <TintedIcon icon={KIND_ICONS[kind]} size={28} tintKey={getUrlHost(url)} />
+            )}
         </View>
     );
 }

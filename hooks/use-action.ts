@@ -2,15 +2,19 @@ import { atom, useSetAtom } from 'jotai';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getEntitlement, isLocked } from '@/stores/db/entitlement';
 import type { Store } from '@/stores/db/store';
 import { logError } from '@/utils/log-error';
 import { isStorageFullError } from '@/utils/storage-full-error';
-import { useServices } from './use-services';
-import { useStore } from './use-store';
+import { createRequiredContext } from './required-context';
+import { useLock } from './use-is-locked';
 import { useToast } from './use-toast';
 
 export const isPaywallOpenAtom = atom(false);
+
+// The hook stays private, so that a screen cannot write without passing the lock.
+const [WritableStoreContext, useWritableStore] = createRequiredContext<Store>('WritableStoreContext');
+
+export { WritableStoreContext };
 
 export interface ActionOptions {
     /** For what stays free after the trial: reading, search, sync, export, backups, the trash. */
@@ -30,8 +34,8 @@ export type RunAction = <Value>(
  * its sheet and typed text unless `isDone` is true.
  */
 export function useAction(): RunAction {
-    const store = useStore();
-    const { clock } = useServices();
+    const store = useWritableStore();
+    const lock = useLock();
     const { t } = useTranslation('common');
     const showToast = useToast();
     const setPaywallOpen = useSetAtom(isPaywallOpenAtom);
@@ -41,7 +45,7 @@ export function useAction(): RunAction {
             try {
                 if (
                     !isAllowedWhenLocked &&
-                    isLocked(await getEntitlement(store), clock.getTime())
+                    (await lock.checkIsLocked())
                 ) {
                     setPaywallOpen(true);
                     return { isDone: false };
@@ -56,6 +60,6 @@ export function useAction(): RunAction {
                 return { isDone: false };
             }
         },
-        [clock, setPaywallOpen, showToast, store, t]
+        [lock, setPaywallOpen, showToast, store, t]
     );
 }

@@ -1,14 +1,20 @@
-import { getEntitlement, isLocked } from '@/stores/db/entitlement';
-import { useServices } from './use-services';
-import { useStoreQuery } from './use-store-query';
+import { useSyncExternalStore } from 'react';
+import type { Unsubscribe } from '@/services/subscription';
+import { createRequiredContext } from './required-context';
 
-/** Whether the trial had ended without a purchase at this render. `useAction` enforces the lock. */
+/** Whether the trial has ended without a purchase. */
+export interface Lock {
+    /** The last known answer, for rendering. */
+    isLocked(): boolean;
+    /** Reads the entitlement and the clock again. Briefly waits for the launch's store query. */
+    checkIsLocked(): Promise<boolean>;
+    subscribe(listener: () => void): Unsubscribe;
+}
+
+export const [LockContext, useLock] = createRequiredContext<Lock>('LockContext');
+
+/** For a control's appearance only. `useAction` enforces the lock. */
 export function useIsLocked(): boolean {
-    const { clock } = useServices();
-    const { data } = useStoreQuery({
-        key: ['entitlement'],
-        read: getEntitlement,
-        scopes: ['entitlement'],
-    });
-    return data !== undefined && isLocked(data, clock.getTime());
+    const { subscribe, isLocked } = useLock();
+    return useSyncExternalStore(subscribe, isLocked);
 }

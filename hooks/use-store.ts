@@ -1,4 +1,5 @@
-import type { Store } from '@/stores/db/store';
+import type { RowReader } from '@/stores/db/transaction';
 import { createRequiredContext } from './required-context';
 
-export const [StoreContext, useStore] = createRequiredContext<Store>('StoreContext');
+/** Read access only. `useAction` provides write access, after it has checked the lock. */
+export const [StoreContext, useStore] = createRequiredContext<RowReader>('StoreContext');

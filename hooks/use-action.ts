@@ -12,7 +12,8 @@ import { useToast } from './use-toast';
 export const isPaywallOpenAtom = atom(false);
 
 // The hook stays private, so that a screen cannot write without passing the lock.
-const [WritableStoreContext, useWritableStore] = createRequiredContext<Store>('WritableStoreContext');
+const [WritableStoreContext, useWritableStore] =
+    createRequiredContext<Store>('WritableStoreContext');
 
 export { WritableStoreContext };
 
@@ -43,10 +44,7 @@ export function useAction(): RunAction {
     return useCallback<RunAction>(
         async (action, { isAllowedWhenLocked = false } = {}) => {
             try {
-                if (
-                    !isAllowedWhenLocked &&
-                    (await lock.checkIsLocked())
-                ) {
+                if (!isAllowedWhenLocked && (await lock.checkIsLocked())) {
                     setPaywallOpen(true);
                     return { isDone: false };
                 }

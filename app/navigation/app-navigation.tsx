@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { OverlayHost } from '@/components/ui/overlay';
 import { useThemeColors } from '@/hooks/use-theme-colors';
+import { Paywall } from '@/lib/purchase/components/paywall';
 import { OtherAccountDialog } from '@/lib/sync/components/other-account-dialog';
 import { AppStack } from './app-stack';
 
@@ -23,6 +24,7 @@ export function AppNavigation(): ReactElement {
             <OverlayHost>
                 <AppStack />
                 <OtherAccountDialog />
+                <Paywall />
             </OverlayHost>
         </NavigationContainer>
     );

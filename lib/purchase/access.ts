@@ -2,9 +2,7 @@ import { type Entitlement, isLocked, isPurchased } from '@/stores/db/entitlement
 import { getRemainingDayCount } from '@/utils/trial';
 
 export type Access =
-    | { status: 'trial'; remainingDayCount: number }
-    | { status: 'locked' }
-    | { status: 'purchased' };
+    { status: 'trial'; remainingDayCount: number } | { status: 'locked' } | { status: 'purchased' };
 
 export function getAccess(entitlement: Entitlement, time: number): Access {
     if (isPurchased(entitlement)) return { status: 'purchased' };

@@ -2,12 +2,7 @@ import type { PurchaseOutcome, PurchaseState } from './purchase-state';
 
 /** A key of `notices` in purchase.json. */
 export type NoticeName =
-    | 'pending'
-    | 'unreachable'
-    | 'priceFailed'
-    | 'buyFailed'
-    | 'restoreFailed'
-    | 'nothingToRestore';
+    'pending' | 'unreachable' | 'priceFailed' | 'buyFailed' | 'restoreFailed' | 'nothingToRestore';
 
 type NoticeNames<Key extends string> = Partial<Record<Key, NoticeName>>;
 

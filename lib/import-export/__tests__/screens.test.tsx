@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { mergeEntitlement } from '@/stores/db/entitlement';
-import type { Store } from '@/stores/db/store';
 import { insertTestItem } from '@/test/insert-test-item';
+import { closePaywall, endTrial, findPaywall } from '@/test/purchase';
 import { pressButton, pressDrawerRow, renderApp } from '@/test/render-app';
 import { createPickedFile, exportContent, openTestLibrary, readAllItems } from './test-library';
 
@@ -9,12 +8,9 @@ const POCKET_CSV = `title,url,time_added,tags,status
 Custard,https://example.com/a,1714557600,baking,unread
 Old server,ftp://example.com/b,1714557600,,unread`;
 
-function endTrial(store: Store) {
-    return store.write((transaction) => mergeEntitlement(transaction, { trialStart: 1 }));
-}
-
-async function chooseFile(content: string | Uint8Array, seedStore?: typeof endTrial) {
-    const app = await renderApp({ seedStore });
+async function chooseFile(content: string | Uint8Array, { isLocked = false } = {}) {
+    const app = await renderApp({ seedStore: isLocked ? endTrial : undefined });
+    if (isLocked) await closePaywall();
     app.services.filePicker.setPickedFiles([await createPickedFile(app.services, content)]);
     await pressDrawerRow('Settings');
     await pressButton('Import');
@@ -46,10 +42,11 @@ test('names the cause when a file cannot be read', async () => {
 });
 
 test("does not import another app's export after the trial", async () => {
-    const app = await chooseFile(POCKET_CSV, endTrial);
+    const app = await chooseFile(POCKET_CSV, { isLocked: true });
 
     await pressButton('Import 1 Item');
 
+    await findPaywall();
     expect(await readAllItems(app)).toEqual([]);
     expect(app.runtime.transfers.importController.getState().step).toBe('preview');
 });
@@ -57,7 +54,7 @@ test("does not import another app's export after the trial", async () => {
 test('restores a backup after the trial', async () => {
     const source = await openTestLibrary();
     await insertTestItem(source.store);
-    await chooseFile(await exportContent(source, 'zip'), endTrial);
+    await chooseFile(await exportContent(source, 'zip'), { isLocked: true });
 
     await pressButton('Restore 1 Item');
 
@@ -68,6 +65,7 @@ test('shares an export after the trial', async () => {
     const { services } = await renderApp({
         seedStore: (store) => Promise.all([endTrial(store), insertTestItem(store)]),
     });
+    await closePaywall();
     await pressDrawerRow('Settings');
     await pressButton('Export');
 

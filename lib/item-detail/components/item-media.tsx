@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/icon';
+import { VerticalFade } from '@/components/ui/vertical-fade';
 import { useOpenUrl } from '@/hooks/use-open-url';
 import { useIsWideWindow } from '@/hooks/use-window-size';
 import { getItemPictures, isEdgeToEdge, type Picture } from '@/lib/item-detail/item-pictures';
@@ -13,7 +14,6 @@ import { PageIndicator } from './page-indicator';
 import { PictureImage } from './picture-image';
 import { PicturePager } from './picture-pager';
 import { PlaceholderPicture } from './placeholder-picture';
-import { VerticalFade } from './vertical-fade';
 
 const STATUS_BAR_SHADE_OVERHANG = 48;
 

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
+import { VerticalFade } from '@/components/ui/vertical-fade';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { useThemeColors } from '@/hooks/use-theme-colors';
 import { createTextTitle } from '@/lib/capture/item-content';
@@ -11,7 +12,6 @@ import { getItemText } from '@/stores/db/item-queries';
 import type { Item } from '@/stores/db/item-types';
 import { LongTextInput } from './long-text-input';
 import { SaveFailureNotice } from './save-failure-notice';
-import { VerticalFade } from './vertical-fade';
 
 const COLLAPSED_HEIGHT = 300;
 /** Text that is only a little taller than `COLLAPSED_HEIGHT` is shown whole. */

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 import { writeInboxEntry } from '@/lib/capture/write-inbox-entry';
 import { PAYWALL_INTERVAL_MS } from '@/lib/purchase/hooks/use-paywall-on-opening';
@@ -78,7 +78,8 @@ describe('during the trial', () => {
         await pressButton('Set Topic');
         await act(() => services.clock.advanceTime(5 * millisecondsInDay));
 
-        await pressButton('No Topic');
+        await fireEvent.changeText(screen.getByLabelText('Find or create a topic'), 'Fruit');
+        await pressButton(/^Create/);
 
         await findPaywall();
         const overlays = screen.getAllByTestId('overlay', { includeHiddenElements: true });
@@ -123,7 +124,10 @@ describe('the paywall', () => {
     });
 
     test('names Android devices and no family sharing on Android', async () => {
-        const services = { ...createTestServices(), device: createFakeDevice({ platform: 'android' }) };
+        const services = {
+            ...createTestServices(),
+            device: createFakeDevice({ platform: 'android' }),
+        };
         services.billing.setProduct({ ...FAKE_PRODUCT, isFamilyShareable: false });
         await renderLockedApp(services);
         await screen.findByText(BUY_LABEL);

@@ -1,8 +1,8 @@
 import once from 'lodash/once';
 import { startPurchaseController } from '@/lib/purchase/purchase-controller';
+import type { Store } from '@/stores/db/store';
 import { addCleanup } from '@/test/cleanup';
 import { createTestServices, openTestStore } from '@/test/create-test-services';
-import type { Store } from '@/stores/db/store';
 
 /** Launches the purchase controller. Pass `store` to launch it again on the same library. */
 export async function startDevice(services = createTestServices(), existingStore?: Store) {

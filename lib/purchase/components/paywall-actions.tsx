@@ -7,7 +7,12 @@ import {
     usePurchaseController,
     usePurchaseState,
 } from '@/lib/purchase/hooks/use-purchase-controller';
-import { BUY_NOTICES, type NoticeName, PRICE_NOTICES, RESTORE_NOTICES } from '@/lib/purchase/notices';
+import {
+    BUY_NOTICES,
+    type NoticeName,
+    PRICE_NOTICES,
+    RESTORE_NOTICES,
+} from '@/lib/purchase/notices';
 import { PurchaseNotice } from './purchase-notice';
 
 /** Buy and Restore, below a notice about the last attempt. */

@@ -32,7 +32,8 @@ export function PurchaseSection(): ReactElement | null {
     async function restorePurchase(): Promise<void> {
         setRestoreNotice(undefined);
         const outcome = await controller.restorePurchase();
-        if (outcome === 'purchased') showToast({ message: t('settings.restored'), icon: BadgeCheck });
+        if (outcome === 'purchased')
+            showToast({ message: t('settings.restored'), icon: BadgeCheck });
         setRestoreNotice(RESTORE_NOTICES[outcome]);
     }
 

@@ -44,7 +44,12 @@ export function TrialLine({ className }: { className?: string }): ReactElement |
             : t('trialLine.termsWithoutPrice', { count });
 
     return (
-        <View className={mergeClasses('flex-row items-center rounded-field bg-accent-fill', className)}>
+        <View
+            className={mergeClasses(
+                'flex-row items-center rounded-field bg-accent-fill',
+                className
+            )}
+        >
             <Pressable
                 feedback="dim"
                 className="min-h-11 flex-1 flex-row items-center gap-2.5 py-2 ps-3.5"

@@ -1,7 +1,7 @@
 import debounce from 'lodash/debounce';
 import { useEffect, useMemo } from 'react';
+import { useAction } from '@/hooks/use-action';
 import { useServices } from '@/hooks/use-services';
-import { useStore } from '@/hooks/use-store';
 import { writeItemFields } from '@/stores/db/item-fields';
 import { logError } from '@/utils/log-error';
 
@@ -12,18 +12,26 @@ const SAVE_DELAY_MS = 1000;
  * the app leaves the foreground. Reading never locks, and a failure is not worth a message.
  */
 export function usePositionSaver(itemId: string): (readingPosition: number) => void {
-    const store = useStore();
+    const runAction = useAction();
     const { appLifecycle } = useServices();
     const savePosition = useMemo(
         () =>
             debounce((readingPosition: number) => {
-                store
-                    .write((transaction) =>
-                        writeItemFields(transaction, [itemId], 'reading', { readingPosition })
-                    )
-                    .catch((error) => logError(`Saving the position of item ${itemId}`, error));
+                void runAction(
+                    (store) =>
+                        store
+                            .write((transaction) =>
+                                writeItemFields(transaction, [itemId], 'reading', {
+                                    readingPosition,
+                                })
+                            )
+                            .catch((error) =>
+                                logError(`Saving the position of item ${itemId}`, error)
+                            ),
+                    { isAllowedWhenLocked: true }
+                );
             }, SAVE_DELAY_MS),
-        [itemId, store]
+        [itemId, runAction]
     );
 
     useEffect(() => {

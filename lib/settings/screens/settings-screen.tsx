@@ -4,6 +4,7 @@ import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { useServices } from '@/hooks/use-services';
+import { PurchaseSection } from '@/lib/purchase/components/purchase-section';
 import { LibrarySection } from '@/lib/settings/components/library-section';
 import { OrganizingSection } from '@/lib/settings/components/organizing-section';
 import { SyncSection } from '@/lib/sync/components/sync-section';
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactElement {
         <Screen className="bg-grouped-background">
             <ScreenHeader hasReadableWidth title={t('common:screens.settings')} />
             <ScreenScrollView className="pt-1">
+                <PurchaseSection />
                 <OrganizingSection />
                 <SyncSection />
                 <LibrarySection />

@@ -10,6 +10,10 @@ import { type JobRunner, startJobRunner } from '@/lib/jobs/job-runner';
 import { startStoreMaintenance } from '@/lib/maintenance/store-maintenance';
 import { createOcrJobHandler } from '@/lib/ocr/ocr-job';
 import { createPageJobHandler } from '@/lib/page-loading/page-job';
+import {
+    type PurchaseController,
+    startPurchaseController,
+} from '@/lib/purchase/purchase-controller';
 import { type SummaryController, startSummaryController } from '@/lib/summary/summary-controller';
 import { type SyncController, startSyncController } from '@/lib/sync/sync-controller';
 import { startTrashPurger } from '@/lib/trash/purge-trash';
@@ -26,6 +30,7 @@ export interface Runtime {
     transfers: Transfers;
     syncController: SyncController;
     modelMonitor: ModelMonitor;
+    purchaseController: PurchaseController;
     summaryController: SummaryController;
     /** Ends all background work and closes the database. */
     stop(): Promise<void>;
@@ -36,6 +41,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     const store = await openStore(services);
     const maintenance = startStoreMaintenance(services.fileStore, store);
     const queryCache = startQueryCache(store);
+    const purchaseController = startPurchaseController(services, store);
     const inferenceQueue = createInferenceQueue(services.clock);
     const jobRunner = startJobRunner(services, store, {
         page: createPageJobHandler({ services, store }),
@@ -59,6 +65,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
         transfers,
         syncController,
         modelMonitor,
+        purchaseController,
         summaryController,
         async stop() {
             await trashPurger.stop();
@@ -69,6 +76,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
             await modelMonitor.stop();
             await settingsWatcher.stop();
             await jobRunner.stop();
+            await purchaseController.stop();
             await queryCache.stop();
             await maintenance.stop();
             await store.close();

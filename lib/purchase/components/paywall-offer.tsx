@@ -11,6 +11,7 @@ import { Logo } from '@/components/ui/logo';
 import { Text } from '@/components/ui/text';
 import { useLibraryCounts } from '@/hooks/use-library-counts';
 import { useServices } from '@/hooks/use-services';
+import { useModelStatus } from '@/lib/inference/hooks/use-model-status';
 import { usePurchaseState } from '@/lib/purchase/hooks/use-purchase-controller';
 
 function Benefit({ icon, label }: { icon: IconComponent; label: string }): ReactElement {
@@ -30,6 +31,7 @@ export function PaywallOffer(): ReactElement {
     const { device } = useServices();
     const { access, price } = usePurchaseState();
     const counts = useLibraryCounts();
+    const canSummarize = useModelStatus() === 'available';
     const isPurchased = access?.status === 'purchased';
     const isFamilyShareable = price.status === 'available' && price.product.isFamilyShareable;
 
@@ -60,7 +62,10 @@ export function PaywallOffer(): ReactElement {
                 {getMessage()}
             </Text>
             <View className="gap-4 pt-6">
-                <Benefit icon={InfinityIcon} label={t('benefits.features')} />
+                <Benefit
+                    icon={InfinityIcon}
+                    label={t(canSummarize ? 'benefits.features' : 'benefits.featuresWithoutModel')}
+                />
                 <Benefit icon={TabletSmartphone} label={t(`benefits.devices.${device.platform}`)} />
                 {isFamilyShareable && <Benefit icon={Users} label={t('benefits.family')} />}
                 <Benefit icon={ShieldCheck} label={t('benefits.privacy')} />

@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
-import { pressDrawerRow } from '@/test/e2e/harness/navigation';
+import { chooseImportFile, openTransferScreen } from '@/test/e2e/harness/import-page';
+import { pressButton } from '@/test/e2e/harness/library-page';
 import type { Scene } from '@/test/e2e/harness/scene';
 
 const POCKET_ROWS = [
@@ -22,47 +23,30 @@ function createPocketExport(linkCount: number): string {
     return [...POCKET_ROWS, ...FAULTY_ROWS, ...generatedRows].join('\n');
 }
 
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-    return page.getByRole('button', { name }).last().click();
-}
-
-async function openScreen(page: Page, name: 'Import' | 'Export'): Promise<void> {
-    await pressDrawerRow(page, 'Settings');
-    await pressButton(page, name);
-}
-
-async function chooseFile(page: Page, content: string | Buffer): Promise<void> {
-    await openScreen(page, 'Import');
-    const fileChooser = page.waitForEvent('filechooser');
-    await pressButton(page, 'Choose File');
-    const file = { name: 'part_000000.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };
-    await (await fileChooser).setFiles(file);
-}
-
 async function startImport(page: Page, linkCount: number): Promise<void> {
-    await chooseFile(page, createPocketExport(linkCount));
-    await pressButton(page, /^Import .* Items$/);
+    await chooseImportFile(page, createPocketExport(linkCount));
+    await page.getByRole('button', { name: /^Import .* Items$/ }).click();
 }
 
 export const scenes: Scene[] = [
-    { name: 'choose', arrange: (page) => openScreen(page, 'Import') },
+    { name: 'choose', arrange: (page) => openTransferScreen(page, 'Import') },
     {
         name: 'reading',
         async arrange(page) {
             await page.evaluate(() => {
                 window.preview.services.fileStore.copyFromUri = () => new Promise(() => {});
             });
-            await chooseFile(page, createPocketExport(0));
+            await chooseImportFile(page, createPocketExport(0));
         },
     },
     {
         name: 'date-order',
-        arrange: (page) => chooseFile(page, 'url,date\nhttps://news.example/a,03/04/2024'),
+        arrange: (page) => chooseImportFile(page, 'url,date\nhttps://news.example/a,03/04/2024'),
     },
     {
         name: 'preview',
         async arrange(page) {
-            await chooseFile(page, createPocketExport(1200));
+            await chooseImportFile(page, createPocketExport(1200));
             await page.getByText('1,204 links from Pocket').waitFor();
         },
     },
@@ -87,26 +71,33 @@ export const scenes: Scene[] = [
             await page.getByText('Import finished').waitFor();
         },
     },
-    { name: 'failure', arrange: (page) => chooseFile(page, Buffer.from('Crème,url', 'latin1')) },
-    { name: 'export', arrange: (page) => openScreen(page, 'Export') },
-    { name: 'export-empty', library: 'empty', arrange: (page) => openScreen(page, 'Export') },
+    {
+        name: 'failure',
+        arrange: (page) => chooseImportFile(page, Buffer.from('Crème,url', 'latin1')),
+    },
+    { name: 'export', arrange: (page) => openTransferScreen(page, 'Export') },
+    {
+        name: 'export-empty',
+        library: 'empty',
+        arrange: (page) => openTransferScreen(page, 'Export'),
+    },
     {
         name: 'export-ready',
         async arrange(page) {
-            await openScreen(page, 'Export');
-            await pressButton(page, 'Full Backup');
+            await openTransferScreen(page, 'Export');
+            await page.getByRole('button', { name: 'Full Backup' }).click();
             await page.getByText('Your file is ready').waitFor();
         },
     },
     {
         name: 'export-storage-full',
         async arrange(page) {
-            await openScreen(page, 'Export');
+            await openTransferScreen(page, 'Export');
             await page.evaluate(() => {
                 window.preview.services.fileStore.openWriter = () =>
                     Promise.reject(new Error('ENOSPC'));
             });
-            await pressButton(page, 'Full Backup');
+            await page.getByRole('button', { name: 'Full Backup' }).click();
         },
     },
 ];

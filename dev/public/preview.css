@@ -81,7 +81,8 @@ body,
 
 /* A browser would scroll a sheet's container to an input that gets the focus. */
 [data-testid="overlay"] > div {
-    overflow: clip;
+    /* biome-ignore lint/complexity/noImportantStyles: the library sets an inline style. */
+    overflow: clip !important;
 }
 
 /* `difference` keeps the text legible over any screen. */

@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp';
 import type { Attachment, Item } from '@/stores/db/item-types';
+import { READABLE_WIDTH, WIDE_WINDOW_MIN_WIDTH } from '@/theme/layout';
 import type { Size } from './zoom-geometry';
 
 const FALLBACK_SIZE: Size = { width: 1600, height: 900 };
@@ -42,9 +43,14 @@ export function getItemPictures({ attachments, cover, kind }: Item): Picture[] {
     return [{ ...size, id: cover.path, thumbnailPath: cover.path, originalPath: null, isVideo }];
 }
 
-/** Whether a cropped picture fills the banner. Cropping would spoil a screenshot or an app's icon. */
-export function isEdgeToEdge(item: Item): boolean {
-    return getItemPictures(item).length > 0 && item.kind !== 'screenshot' && item.kind !== 'app';
+/**
+ * Whether a cropped picture fills its area. Cropping would spoil a screenshot, an app's icon, and a
+ * photo in a tablet's low banner.
+ */
+export function isEdgeToEdge(item: Item, windowWidth: number): boolean {
+    if (item.kind === 'screenshot' || item.kind === 'app') return false;
+    if (item.attachments.length > 0) return windowWidth <= READABLE_WIDTH;
+    return item.cover !== null && windowWidth < WIDE_WINDOW_MIN_WIDTH;
 }
 
 function getBannerRatio(item: Item): number {

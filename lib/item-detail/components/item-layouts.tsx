@@ -68,7 +68,7 @@ export function StackedLayout(props: ItemLayoutProps): ReactElement {
 
     return (
         <View className="flex-1">
-            {isCurrent && isFocused && isOverMedia && isEdgeToEdge(item) && (
+            {isCurrent && isFocused && isOverMedia && isEdgeToEdge(item, window.width) && (
                 <StatusBar style="light" />
             )}
             <ItemHeader

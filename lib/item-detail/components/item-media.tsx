@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/icon';
 import { VerticalFade } from '@/components/ui/vertical-fade';
 import { useOpenUrl } from '@/hooks/use-open-url';
-import { useIsWideWindow } from '@/hooks/use-window-size';
+import { useWindowWidth } from '@/hooks/use-window-size';
 import { getItemPictures, isEdgeToEdge, type Picture } from '@/lib/item-detail/item-pictures';
 import type { Item } from '@/stores/db/item-types';
 import { FramedPicture } from './framed-picture';
@@ -19,7 +19,7 @@ const STATUS_BAR_SHADE_OVERHANG = 48;
 
 function MediaPicture({ item, picture }: { item: Item; picture: Picture }): ReactElement {
     const shadeHeight = useSafeAreaInsets().top + STATUS_BAR_SHADE_OVERHANG;
-    const isFramed = useIsWideWindow() || !isEdgeToEdge(item);
+    const isFramed = !isEdgeToEdge(item, useWindowWidth());
     return (
         <View className="flex-1 items-center justify-center overflow-hidden bg-fill">
             {isFramed ? (

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
+import { useIsWideWindow } from '@/hooks/use-window-size';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 
 const MAX_DOT_COUNT = 10;
@@ -15,8 +16,15 @@ interface PageIndicatorProps {
 /** Dots at the bottom of its parent, or the page number when there are too many pages for dots. */
 export function PageIndicator({ pageIndex, pageCount }: PageIndicatorProps): ReactElement {
     const { t } = useTranslation('item-detail');
+    // Beside the details, the media reaches down to the home indicator.
+    const bottom = useIsWideWindow() ? 28 : 8;
     return (
-        <View aria-hidden pointerEvents="none" className="absolute inset-x-0 bottom-2 items-center">
+        <View
+            aria-hidden
+            pointerEvents="none"
+            className="absolute inset-x-0 items-center"
+            style={{ bottom }}
+        >
             <View className="flex-row gap-1.5 rounded-full bg-black/55 px-2 py-1">
                 {pageCount > MAX_DOT_COUNT ? (
                     <Text

@@ -2,7 +2,9 @@ import { getTransferCounts } from '@/stores/db/sync/media-queue';
 import { createSerialTask } from '@/utils/serial-task';
 import { deleteOrphanedMedia, isMediaTransferAllowed, transferMedia } from './sync-media';
 import type { SyncSession } from './sync-session';
-import { getSyncProblem, type SyncState } from './sync-state';
+import { getSyncProblem, type SyncProblem, type SyncState } from './sync-state';
+
+const REPORT_INTERVAL_MS = 2000;
 
 export interface MediaTask {
     /** `hasPulled` allows deletions: the pull has shown which purged items came back. */
@@ -16,6 +18,7 @@ export function createMediaTask(
     { services, store }: SyncSession,
     updateState: (update: Partial<SyncState>) => void
 ): MediaTask {
+    const { clock } = services;
     const task = createSerialTask('Media sync', runMediaSync);
     let currentRun = Promise.resolve();
     let isDeletionDue = false;
@@ -28,36 +31,36 @@ export function createMediaTask(
 
     async function runMediaSync(signal: AbortSignal): Promise<void> {
         const session = { services, store, signal };
+        let lastReportTime = Number.NEGATIVE_INFINITY;
+        let mediaProblem: SyncProblem | null = null;
         cancelRetryTimer?.();
         try {
             if (isDeletionDue) {
                 isDeletionDue = false;
                 await deleteOrphanedMedia(session);
             }
-            let { queuedCount } = await getTransferCounts(store, services.clock.getTime());
-            await transferMedia(session, () => {
-                queuedCount = Math.max(queuedCount - 1, 0);
-                updateState({ queuedMediaCount: queuedCount, isWaitingForWifi: false });
+            await transferMedia(session, async () => {
+                if (Math.abs(clock.getTime() - lastReportTime) < REPORT_INTERVAL_MS) return;
+                lastReportTime = clock.getTime();
+                await reportQueue(session);
             });
-            updateState({ mediaProblem: null });
         } catch (error) {
-            updateState({ mediaProblem: getSyncProblem(error) });
-            return reportQueue(session, { canRetry: false });
+            mediaProblem = getSyncProblem(error);
         }
-        await reportQueue(session, { canRetry: true });
+        updateState({ mediaProblem });
+        const retryDelayMs = await reportQueue(session);
+        // After a failure, the next run over the change files requests the next media run.
+        if (mediaProblem || retryDelayMs === null) return;
+        cancelRetryTimer = clock.startTimer(retryDelayMs, () => requestRun());
     }
 
-    /** After a failure, the next run over the change files requests the next media run. */
-    async function reportQueue(
-        session: SyncSession,
-        { canRetry }: { canRetry: boolean }
-    ): Promise<void> {
-        const time = services.clock.getTime();
-        const { queuedCount, nextRetryTime } = await getTransferCounts(store, time);
+    /** Publishes the size of the queue, and returns the delay until its next retry. */
+    async function reportQueue(session: SyncSession): Promise<number | null> {
+        const time = clock.getTime();
+        const { itemCount, nextRetryTime } = await getTransferCounts(store, time);
         const isAllowed = await isMediaTransferAllowed(session);
-        updateState({ queuedMediaCount: queuedCount, isWaitingForWifi: !isAllowed });
-        if (!canRetry || !isAllowed || nextRetryTime === null) return;
-        cancelRetryTimer = services.clock.startTimer(nextRetryTime - time, () => requestRun());
+        updateState({ mediaItemCount: itemCount, isWaitingForWifi: !isAllowed });
+        return isAllowed && nextRetryTime !== null ? nextRetryTime - time : null;
     }
 
     return {

@@ -125,7 +125,7 @@ async function getNextTransfers(
  */
 export async function transferMedia(
     session: SyncSession,
-    onFileTransferred?: () => void
+    beforeTransfers?: () => Promise<void>
 ): Promise<number> {
     if (await isMediaTransferAllowed(session)) await checkCloudMediaWhenDue(session);
     let transferredCount = 0;
@@ -133,6 +133,7 @@ export async function transferMedia(
     while (await isMediaTransferAllowed(session)) {
         const transfers = await getNextTransfers(session, !storageFullError);
         if (transfers.length === 0) break;
+        await beforeTransfers?.();
         const isUpload = transfers[0]?.state === 'toUpload';
         await (isUpload ? assertAccountAvailable(session) : assertSyncEnabled(session));
         const results = await Promise.allSettled(
@@ -140,9 +141,7 @@ export async function transferMedia(
         );
         for (const result of results) {
             if (result.status === 'fulfilled') {
-                if (!result.value) continue;
-                transferredCount += 1;
-                onFileTransferred?.();
+                transferredCount += Number(result.value);
             } else if (
                 result.reason instanceof SyncStoreError &&
                 result.reason.reason === 'storageFull'

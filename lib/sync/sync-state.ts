@@ -14,7 +14,8 @@ export interface SyncState {
     /** Why the last run over the change files did not finish. */
     changesProblem: SyncProblem | null;
     mediaProblem: SyncProblem | null;
-    queuedMediaCount: number;
+    /** Items with a photo, video or cover that is still to be transferred. */
+    mediaItemCount: number;
     isWaitingForWifi: boolean;
 }
 
@@ -23,7 +24,7 @@ export const INITIAL_SYNC_STATE: SyncState = {
     progress: null,
     changesProblem: null,
     mediaProblem: null,
-    queuedMediaCount: 0,
+    mediaItemCount: 0,
     isWaitingForWifi: false,
 };
 

@@ -7,10 +7,15 @@ const REPORT_INTERVAL = 250;
 
 const [historyCount = 10_000, seed = Date.now()] = process.argv.slice(2).map(Number);
 let passedCount = 0;
+let isShrinking = false;
 
 const property = fc.asyncProperty(historyArbitrary, async (history) => {
-    await runHistory(history);
-    if (++passedCount % REPORT_INTERVAL === 0) console.log(`${passedCount} histories passed`);
+    await runHistory(history).catch((error) => {
+        isShrinking = true;
+        throw error;
+    });
+    if (isShrinking || ++passedCount % REPORT_INTERVAL !== 0) return;
+    console.log(`${passedCount} histories passed`);
 });
 
 fc.assert(property, { numRuns: historyCount, seed }).then(() =>

@@ -25,9 +25,9 @@ import {
     renameTopic,
 } from '@/stores/db/topics';
 import type { Transaction } from '@/stores/db/transaction';
-import { releaseFiles } from '@/stores/db/unreferenced-files';
+import { getReleasedFiles, releaseFiles } from '@/stores/db/unreferenced-files';
 import { ITEM_COLORS } from '@/utils/item-colors';
-import { getMediaFileName, getMediaPath } from '@/utils/media-paths';
+import { getItemDirectory, getMediaFileName, getMediaPath } from '@/utils/media-paths';
 import type { Model, Write } from './expected-state';
 import { type ItemView, MARKER_PREFIX, readItemViews } from './library-view';
 import type { SimulatedDevice } from './simulated-device';
@@ -64,6 +64,7 @@ async function logWrite(
     effect: Effect
 ): Promise<void> {
     const id = model.writes.length;
+    const releasedPaths = await getReleasedFiles(transaction, 1000);
     await writeTag(transaction, [item.local.id], {
         label: `${MARKER_PREFIX}${id}`,
         source: 'auto',
@@ -75,7 +76,9 @@ async function logWrite(
         author: device.getInstallationName(),
         time: await getSyncTime(transaction),
         seenIds: item.writeIds,
-        hasAttachment: item.local.paths.every((path) => device.files.has(path)),
+        hasAttachment:
+            !releasedPaths.includes(getItemDirectory(item.local.id)) &&
+            item.local.paths.every((path) => device.files.has(path)),
     });
 }
 

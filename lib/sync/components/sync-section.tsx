@@ -15,7 +15,7 @@ import { SyncStatusRow } from './sync-status-row';
 function useFooter(status: SyncStatus | undefined): string | undefined {
     const { t } = useTranslation('sync');
     const { provider } = useServices().syncStore;
-    const { queuedMediaCount: count, isWaitingForWifi } = useSyncState();
+    const { mediaItemCount: count, isWaitingForWifi } = useSyncState();
     if (!status) return undefined;
 
     const { type, timeAgo } = status;

@@ -46,18 +46,19 @@ export function getDueTransfers(
 }
 
 export interface TransferCounts {
-    queuedCount: number;
+    /** Items with a file that is still to be transferred. */
+    itemCount: number;
     /** The first time after the given one at which a postponed transfer becomes due. */
     nextRetryTime: number | null;
 }
 
 export async function getTransferCounts(reader: RowReader, time: number): Promise<TransferCounts> {
     const [counts] = await reader.getRows<TransferCounts>(
-        `SELECT count(*) AS queuedCount, min(retry_time) FILTER (WHERE retry_time > ?) AS nextRetryTime
+        `SELECT count(DISTINCT item_id) AS itemCount, min(retry_time) FILTER (WHERE retry_time > ?) AS nextRetryTime
          FROM media_files INDEXED BY queued_media_files WHERE ${IS_QUEUED}`,
         [time]
     );
-    return counts ?? { queuedCount: 0, nextRetryTime: null };
+    return counts ?? { itemCount: 0, nextRetryTime: null };
 }
 
 export async function finishTransfer(

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 import { insertTestItem } from '@/test/insert-test-item';
 import { findCard, queryCard } from '@/test/library-screen';
@@ -43,6 +43,19 @@ test('leads from a day without saves to the last day with some', async () => {
     await pressButton('Go to Jan 10, 2027');
 
     expect(await findCard('Rivers')).toBeOnTheScreen();
+});
+
+test('swipes between the items of one day in item detail', async () => {
+    const { store } = await renderCalendar();
+    const createdAt = new Date(2027, 0, 9, 8).getTime();
+    await act(() => insertTestItem(store, { title: 'Kites', createdAt }));
+    await pressButton('Saturday, January 9, 2 items');
+
+    await fireEvent.press(await findCard('Lamps'));
+
+    const queryOptions = { includeHiddenElements: true };
+    expect(await screen.findByDisplayValue('Kites', queryOptions)).toBeOnTheScreen();
+    expect(screen.queryByDisplayValue('Rivers', queryOptions)).toBeNull();
 });
 
 test('moves today on at midnight', async () => {

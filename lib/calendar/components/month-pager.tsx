@@ -44,21 +44,23 @@ export function MonthPager({ calendar }: { calendar: Calendar }): ReactElement {
             <WeekdayNames monthIndex={calendar.today.monthIndex} />
             {/* Six weeks of touch targets. The height is fixed, so a swipe moves nothing below. */}
             <View className="h-[270px]">
-                <Pager
-                    // A new first month renumbers the pages, which a native pager cannot follow.
-                    key={firstMonthIndex}
-                    testID="month-pager"
-                    pageIndex={selectedDay.monthIndex - firstMonthIndex}
-                    onPageIndexChange={(pageIndex) => selectMonth(firstMonthIndex + pageIndex)}
-                >
-                    {range(firstMonthIndex, lastMonthIndex + 1).map((monthIndex) => (
-                        <View key={monthIndex} className="flex-1">
-                            {hasGrid(monthIndex) && (
-                                <MonthGrid monthIndex={monthIndex} calendar={calendar} />
-                            )}
-                        </View>
-                    ))}
-                </Pager>
+                {calendar.hasLoadedBounds && (
+                    <Pager
+                        // A new first month renumbers the pages, which a native pager cannot follow.
+                        key={firstMonthIndex}
+                        testID="month-pager"
+                        pageIndex={selectedDay.monthIndex - firstMonthIndex}
+                        onPageIndexChange={(pageIndex) => selectMonth(firstMonthIndex + pageIndex)}
+                    >
+                        {range(firstMonthIndex, lastMonthIndex + 1).map((monthIndex) => (
+                            <View key={monthIndex} className="flex-1">
+                                {hasGrid(monthIndex) && (
+                                    <MonthGrid monthIndex={monthIndex} calendar={calendar} />
+                                )}
+                            </View>
+                        ))}
+                    </Pager>
+                )}
             </View>
         </>
     );

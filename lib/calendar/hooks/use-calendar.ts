@@ -13,6 +13,8 @@ import { getFirstCreatedAt } from '@/stores/db/calendar-queries';
 import { useRangeCounts } from './use-range-counts';
 
 export interface Calendar extends MonthBounds {
+    /** False while `firstMonthIndex` is a default, because the first save has not been read. */
+    hasLoadedBounds: boolean;
     today: CalendarDay;
     /** Its month is the visible one. */
     selectedDay: CalendarDay;
@@ -30,12 +32,12 @@ export function useCalendar(): Calendar {
     const [selection, setSelection] = useState<Partial<CalendarDay>>({});
     const monthIndex = selection.monthIndex ?? today.monthIndex;
     const dayCounts = useRangeCounts(getDayRanges(monthIndex));
-    const { data: firstCreatedAt = null } = useStoreQuery({
+    const { data: firstCreatedAt } = useStoreQuery({
         key: ['firstCreatedAt'],
         read: getFirstCreatedAt,
         scopes: ['membership'],
     });
-    const { firstMonthIndex, lastMonthIndex } = getMonthBounds(today, firstCreatedAt);
+    const { firstMonthIndex, lastMonthIndex } = getMonthBounds(today, firstCreatedAt ?? null);
 
     const lastDayWithSaves = Math.max(1, findLastIndex(dayCounts, (count) => count > 0) + 1);
     const defaultDay = monthIndex === today.monthIndex ? today.dayOfMonth : lastDayWithSaves;
@@ -45,6 +47,7 @@ export function useCalendar(): Calendar {
         // Deleting the oldest item must not remove the visible month.
         firstMonthIndex: Math.min(firstMonthIndex, monthIndex),
         lastMonthIndex: Math.max(lastMonthIndex, monthIndex),
+        hasLoadedBounds: firstCreatedAt !== undefined,
         today,
         selectedDay: { monthIndex, dayOfMonth },
         itemCount: dayCounts?.[dayOfMonth - 1],

@@ -2,17 +2,11 @@ import type { Services } from '@/services/services';
 import { correctTrashTimes, purgeItems } from '@/stores/db/purge';
 import type { Store } from '@/stores/db/store';
 import { getLatestDeletedAt, getTrashedIds } from '@/stores/db/trash-queries';
-import { createSerialTask } from '@/utils/serial-task';
+import { createSerialTask, type SerialTask } from '@/utils/serial-task';
 import { yieldWhenDue } from '@/utils/time-slicing';
 import { RETENTION_MS } from './retention';
 
 export const PURGE_BATCH_SIZE = 50;
-
-export interface TrashPurger {
-    /** Purges the expired items now, and resolves when none is left. */
-    requestRun(): Promise<void>;
-    stop(): Promise<void>;
-}
 
 /** Each batch is selected in its own transaction, so an item restored meanwhile is kept. */
 async function purgeInBatches(
@@ -44,7 +38,7 @@ export async function emptyTrash(store: Store): Promise<void> {
 export function startTrashPurger(
     { appLifecycle, clock }: Pick<Services, 'appLifecycle' | 'clock'>,
     store: Store
-): TrashPurger {
+): SerialTask {
     const task = createSerialTask('Purging expired items', async (signal) => {
         await store.write(correctTrashTimes);
         await purgeInBatches(store, clock.getTime() - RETENTION_MS, signal);
@@ -55,7 +49,7 @@ export function startTrashPurger(
     task.requestRun();
 
     return {
-        requestRun: task.requestRun,
+        ...task,
         stop() {
             unsubscribe();
             return task.stop();

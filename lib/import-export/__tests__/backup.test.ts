@@ -1,5 +1,4 @@
 import { readdirSync } from 'node:fs';
-import { join } from 'node:path';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { exportLibrary } from '@/lib/import-export/export/export-library';
 import { startStoreMaintenance } from '@/lib/maintenance/store-maintenance';
@@ -42,7 +41,7 @@ function replaceInEntry(backup: Buffer, name: string, pattern: RegExp, replaceme
 }
 
 function listPhotoFiles({ services }: TestLibrary): string[] {
-    const names = readdirSync(join(services.directory), { recursive: true, encoding: 'utf8' });
+    const names = readdirSync(services.directory, { recursive: true, encoding: 'utf8' });
     return names.filter((name) => name.endsWith('.jpg'));
 }
 

@@ -19,6 +19,7 @@ interface ProgressStepProps {
 }
 
 export function ProgressStep({
+    message,
     progress,
     progressText,
     onCancel,
@@ -41,6 +42,9 @@ export function ProgressStep({
                 </Text>
                 <ProgressBar progress={progress} label={heading.title} className="h-1.5" />
             </View>
+            <Text variant="footnote" color="muted" className="px-3.5 pt-3 text-center">
+                {message}
+            </Text>
         </StepLayout>
     );
 }

@@ -86,7 +86,7 @@ export function createImportController(context: TransferContext): ImportControll
         try {
             for await (report of plan.importBatches()) {
                 if (getProcessedCount(report) < nextShownCount) continue;
-                nextShownCount += preview.itemCount / PROGRESS_STEP_COUNT;
+                nextShownCount += Math.floor(preview.itemCount / PROGRESS_STEP_COUNT);
                 setState({ step: 'importing', preview, report });
             }
             return { step: 'finished', preview, report, isCancelled: false };

@@ -67,7 +67,8 @@ export async function writeTag(
             (SELECT coalesce(max(position) + 1, 0) FROM tags WHERE item_id = value)
          FROM json_each(?) WHERE true
          ON CONFLICT DO UPDATE SET label = excluded.label, source = excluded.source,
-            is_removed = excluded.is_removed, replaced_by = excluded.replaced_by,
+            is_removed = excluded.is_removed,
+            replaced_by = iif(excluded.is_removed, coalesce(excluded.replaced_by, replaced_by), NULL),
             position = iif(is_removed, excluded.position, position)`,
         [
             labelKey,

@@ -87,6 +87,26 @@ describe('the app', () => {
         ]);
     });
 
+    test("removes ML Kit's metrics uploader", () => {
+        const { service = [], receiver = [] } =
+            AndroidConfig.Manifest.getMainApplicationOrThrow(appManifest);
+
+        const removedNames = [...service, ...receiver]
+            .filter(({ $ }) => 'tools:node' in $ && $['tools:node'] === 'remove')
+            .map(({ $ }) => $['android:name']);
+
+        expect(appManifest.manifest.$['xmlns:tools']).toBe('http://schemas.android.com/tools');
+        expect(removedNames).toEqual([
+            'com.google.android.datatransport.runtime.backends.TransportBackendDiscovery',
+            'com.google.android.datatransport.runtime.scheduling.jobscheduling.JobInfoSchedulerService',
+            'com.google.android.datatransport.runtime.scheduling.jobscheduling.AlarmManagerSchedulerBroadcastReceiver',
+        ]);
+    });
+
+    test("requires the API level of ML Kit's Prompt API", () => {
+        expect(project.readFile('android/gradle.properties')).toContain('android.minSdkVersion=26');
+    });
+
     test('may load plain http pages', () => {
         const application = AndroidConfig.Manifest.getMainApplicationOrThrow(appManifest);
 

@@ -22,7 +22,7 @@ import {
 export interface SummaryController extends ObservableState<ReadonlyMap<string, SummaryProgress>> {
     /** Resolves when the outcome is stored. A request for a running summary joins it. */
     requestSummary(itemId: string): Promise<void>;
-    cancelSummary(itemId: string): void;
+    cancelSummary(itemId: string): Promise<void>;
     stop(): Promise<void>;
 }
 
@@ -95,7 +95,12 @@ export function startSummaryController(context: SummaryContext): SummaryControll
             requests.set(itemId, { controller, completion });
             return completion;
         },
-        cancelSummary: (itemId) => requests.get(itemId)?.controller.abort(),
+        async cancelSummary(itemId) {
+            const request = requests.get(itemId);
+            if (request) request.controller.abort();
+            // The state is still `running` after a failed write of the outcome.
+            else await store.write((transaction) => clearSummaryRequest(transaction, itemId));
+        },
         async stop() {
             const running = [...requests.values()];
             for (const { controller } of running) controller.abort();

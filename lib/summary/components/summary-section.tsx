@@ -32,19 +32,20 @@ export function SummarySection({ item }: { item: Item }): ReactElement | null {
     const [wasModelMissing, setWasModelMissing] = useState(false);
     if (summary === undefined || (item.kind !== 'web' && item.kind !== 'post')) return null;
 
-    async function requestSummary(): Promise<void> {
+    async function runSummary(): Promise<void> {
         await modelMonitor.refreshStatus();
         if (modelMonitor.getState() !== 'available') return setWasModelMissing(true);
         await runAction(() => controller.requestSummary(item.id));
     }
 
+    const requestSummary = (): void => void runSummary();
+    const cancelSummary = (): void =>
+        void runAction(() => controller.cancelSummary(item.id), { isAllowedWhenLocked: true });
+
     // The stored outcome is read a moment after the progress has ended.
     if (progress || summary?.state === 'running') {
         return (
-            <RunningSummary
-                progress={progress ?? FINISHING_PROGRESS}
-                onCancel={() => controller.cancelSummary(item.id)}
-            />
+            <RunningSummary progress={progress ?? FINISHING_PROGRESS} onCancel={cancelSummary} />
         );
     }
     if (summary?.content) {

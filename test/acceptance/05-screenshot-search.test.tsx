@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { createPhoto, deliverShare } from '@/lib/capture/__tests__/capture-fixtures';
 import { createTestServices } from '@/test/create-test-services';
 import { typeSearchText } from '@/test/library-screen';
@@ -14,5 +14,5 @@ test('a screenshot of “Boarding gate” is found by “boarding”', async () 
     await typeSearchText('boarding');
 
     expect(await screen.findByTestId('search-match')).toHaveTextContent('Boarding');
-    expect(screen.getByRole('button', { name: /^Screenshot/ })).toBeVisible();
+    expect(within(screen.getByTestId('item-grid')).getByText('Screenshot')).toBeVisible();
 });

@@ -29,7 +29,7 @@ export function createPreviewControls(services: BrowserServices) {
             model: modelSetting,
             network: networkSetting,
             ocr: ocrSetting,
-            platform: platformSetting,
+            os: platformSetting,
         },
         replaceLibrary: (libraryName: LibraryName) => replaceLibrary(services, libraryName),
         async sendShare(share: Share) {

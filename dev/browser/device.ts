@@ -7,7 +7,8 @@ const SCREEN_SIZE = { width: 1170, height: 2532 };
 
 /** A BCP 47 tag, or empty for the browser's languages. */
 export const languageSetting = createUrlSetting('language', z.string(), '');
-export const platformSetting = createUrlSetting('platform', z.enum(['ios', 'android']), 'ios');
+/** Expo's server answers a URL with a `platform` parameter with a native manifest, not the page. */
+export const platformSetting = createUrlSetting('os', z.enum(['ios', 'android']), 'ios');
 
 /**
  * Returns the name of this tab's storage. A database admits one connection, so each further tab

@@ -23,7 +23,7 @@ export function DeviceSection({ controls }: { controls: PreviewControls }): Reac
             />
             <SettingSelect
                 label="Platform"
-                setting={settings.platform}
+                setting={settings.os}
                 options={[
                     ['ios', 'iOS'],
                     ['android', 'Android'],

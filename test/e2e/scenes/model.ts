@@ -55,11 +55,7 @@ export const scenes: Scene[] = [
     createSummaryScene('ready', {}, 'Summarize Again'),
     createSummaryScene('running', { inference: 'tooSlow' }, 'Finding the main points'),
     createSummaryScene('failed', { inference: 'refused' }, 'couldn’t be finished'),
-    createSummaryScene(
-        'without-model',
-        { model: 'downloadable', platform: 'android' },
-        'Download Model'
-    ),
+    createSummaryScene('without-model', { model: 'downloadable', os: 'android' }, 'Download Model'),
     {
         name: 'summary-kept',
         async arrange(page) {
@@ -101,7 +97,7 @@ export const scenes: Scene[] = [
     createMenuScene('ocr-failed', { ocr: 'failed' }, 'couldn’t be read'),
     createSettingsScene('disabled', { model: 'disabled' }),
     createSettingsScene('unsupported', { model: 'unsupportedDevice' }),
-    createSettingsScene('downloadable', { model: 'downloadable', platform: 'android' }),
+    createSettingsScene('downloadable', { model: 'downloadable', os: 'android' }),
     createSettingsScene('downloading', { model: 'downloading' }),
     {
         name: 'settings-skipped',

@@ -51,7 +51,7 @@ export const scenes: Scene[] = [
     {
         name: 'paywall-empty-android',
         library: 'empty',
-        parameters: { platform: 'android' },
+        parameters: { os: 'android' },
         arrange: showPaywall,
     },
     { name: 'paywall-trial', arrange: (page) => page.getByText(/^Free for 5 days/).click() },

@@ -113,6 +113,8 @@ const config: ExpoConfig = {
         'expo-video',
         './plugins/with-backup-rules.ts',
         ['./plugins/with-known-regions.ts', LANGUAGE_TAGS],
+        './plugins/with-multiple-windows.ts',
+        './plugins/with-pointer-events.ts',
         './plugins/without-metrics-uploader.ts',
         '@bacons/apple-targets',
     ],

@@ -7,6 +7,7 @@ import { FONT_ASSETS } from './browser/font-assets';
 import { loadLibrary } from './browser/library-loader';
 import { showStartMessage } from './browser/start-message';
 import { PreviewPage } from './panel/preview-page';
+import { WindowRow } from './panel/window-row';
 import { createPreviewControls } from './preview-controls';
 
 async function startApp(): Promise<void> {
@@ -19,7 +20,7 @@ async function startApp(): Promise<void> {
     const controls = createPreviewControls(services);
     registerRootComponent(() => (
         <PreviewPage controls={controls}>
-            <App />
+            <WindowRow services={services} App={App} />
         </PreviewPage>
     ));
     window.preview = controls;

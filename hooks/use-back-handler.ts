@@ -1,12 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { useShortcut } from './use-shortcut';
 
 /**
- * Calls `onBack` for Android's back button while `isEnabled`. The handler that was enabled last
- * takes the press. A screen includes `useIsFocused()` in `isEnabled`, since it stays mounted
- * under a pushed screen.
+ * Calls `onBack` for Android's back button and the Escape key while `isEnabled`, with the
+ * precedence of `useShortcut`.
  */
 export function useBackHandler(isEnabled: boolean, onBack: () => void): void {
+    useShortcut('escape', isEnabled, onBack);
     const handleBackPress = useEffectEvent(() => {
         onBack();
         return true;

@@ -1,6 +1,7 @@
 import { fetch } from 'expo/fetch';
 import { Paths } from 'expo-file-system';
 import { getImageAnalysisModule } from '@/modules/image-analysis/image-analysis-module';
+import { getKeyboardShortcutsModule } from '@/modules/keyboard-shortcuts/keyboard-shortcuts-module';
 import { getLanguageModelModule } from '@/modules/language-model/language-model-module';
 import type { Services } from '@/services/services';
 import { systemClock } from '@/utils/system-clock';
@@ -13,6 +14,7 @@ import { filePicker } from './file-picker';
 import { createFileStore } from './file-store';
 import { createImageLabeler } from './image-labeler';
 import { imageProcessor } from './image-processor';
+import { createKeyboardShortcuts } from './keyboard-shortcuts';
 import { createLocalModel } from './local-model/local-model';
 import { createNetworkMonitor } from './network-monitor';
 import { createPageFetcher } from './page-fetcher';
@@ -21,6 +23,7 @@ import { Pager } from './pager';
 import { createShareInbox } from './share-inbox';
 import { createSyncStore } from './sync-store';
 import { createTextReader } from './text-reader';
+import { createWindowManager } from './window-manager';
 
 /** Returns the real services. Call it once per process. */
 export function createPlatformServices(): Services {
@@ -36,6 +39,7 @@ export function createPlatformServices(): Services {
         fileStore,
         imageLabeler: createImageLabeler(getImageAnalysisModule()),
         imageProcessor,
+        keyboardShortcuts: createKeyboardShortcuts(getKeyboardShortcutsModule()),
         localModel: createLocalModel(getLanguageModelModule(), device),
         networkMonitor: createNetworkMonitor(),
         pageFetcher: createPageFetcher(fetch, {
@@ -48,5 +52,6 @@ export function createPlatformServices(): Services {
         shareInbox: createShareInbox(),
         syncStore: createSyncStore(fileStore, systemClock),
         textReader: createTextReader(getImageAnalysisModule(), device),
+        windowManager: createWindowManager(),
     };
 }

@@ -8,6 +8,7 @@ import type { FilePicker } from './file-picker';
 import type { FileStore } from './file-store';
 import type { ImageLabeler } from './image-labeler';
 import type { ImageProcessor } from './image-processor';
+import type { KeyboardShortcuts } from './keyboard-shortcuts';
 import type { LocalModel } from './local-model';
 import type { NetworkMonitor } from './network-monitor';
 import type { PageFetcher } from './page-fetcher';
@@ -16,6 +17,7 @@ import type { Pager } from './pager';
 import type { ShareInbox } from './share-inbox';
 import type { SyncStore } from './sync-store';
 import type { TextReader } from './text-reader';
+import type { WindowManager } from './window-manager';
 
 /** Everything that the app needs from a device. An entry point creates one set per process. */
 export interface Services {
@@ -29,6 +31,7 @@ export interface Services {
     fileStore: FileStore;
     imageLabeler: ImageLabeler;
     imageProcessor: ImageProcessor;
+    keyboardShortcuts: KeyboardShortcuts;
     localModel: LocalModel;
     networkMonitor: NetworkMonitor;
     pageFetcher: PageFetcher;
@@ -37,4 +40,5 @@ export interface Services {
     shareInbox: ShareInbox;
     syncStore: SyncStore;
     textReader: TextReader;
+    windowManager: WindowManager;
 }

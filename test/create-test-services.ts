@@ -11,6 +11,7 @@ import { createFakeDevice } from './fakes/device';
 import { createFakeExternalApps } from './fakes/external-apps';
 import { createFakeFilePicker } from './fakes/file-picker';
 import { createFakeImageLabeler } from './fakes/image-labeler';
+import { createFakeKeyboardShortcuts } from './fakes/keyboard-shortcuts';
 import { createFakeLocalModel } from './fakes/local-model';
 import { createFakeNetworkMonitor } from './fakes/network-monitor';
 import { createFakePageFetcher } from './fakes/page-fetcher';
@@ -18,6 +19,7 @@ import { createFakePageRenderer } from './fakes/page-renderer';
 import { createFakeShareInbox } from './fakes/share-inbox';
 import { createFakeCloud, createFakeSyncStore } from './fakes/sync-store';
 import { createFakeTextReader } from './fakes/text-reader';
+import { createFakeWindowManager } from './fakes/window-manager';
 
 export type TestServices = ReturnType<typeof createTestServices>;
 
@@ -39,6 +41,7 @@ export function createTestServices({ cloud = createFakeCloud() } = {}) {
         fileStore,
         imageLabeler: createFakeImageLabeler(),
         imageProcessor: createNodeImageProcessor(),
+        keyboardShortcuts: createFakeKeyboardShortcuts(),
         // Without a model, a test's items keep the topics and tags that it gives them.
         localModel: createFakeLocalModel(clock, 'unsupportedDevice'),
         networkMonitor,
@@ -47,6 +50,7 @@ export function createTestServices({ cloud = createFakeCloud() } = {}) {
         shareInbox: createFakeShareInbox(createNodeFileStore(join(directory, 'shared'))),
         syncStore: createFakeSyncStore({ fileStore, cloud, clock }),
         textReader: createFakeTextReader(),
+        windowManager: createFakeWindowManager(),
     };
 }
 

@@ -5,6 +5,7 @@ import type { ComponentType } from 'react';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createApp } from '@/app/create-app';
 import { getRuntime } from '@/app/get-runtime';
+import type { WindowProps } from '@/services/window-manager';
 import type { Store } from '@/stores/db/store';
 import { addCleanup } from './cleanup';
 import { createTestServices, type TestServices } from './create-test-services';
@@ -27,10 +28,14 @@ export function resizeWindow(width: number) {
 }
 
 /** Mounts one window. `screen` queries the newest window; the result queries this one. */
-export async function renderWindow(App: ComponentType, width = PHONE_WIDTH) {
+export async function renderWindow(
+    App: ComponentType<WindowProps>,
+    width = PHONE_WIDTH,
+    windowProps: WindowProps = {}
+) {
     const window = await render(
         <SafeAreaInsetsContext value={PHONE_INSETS}>
-            <App />
+            <App {...windowProps} />
         </SafeAreaInsetsContext>
     );
     await resizeWindow(width);

@@ -1,14 +1,28 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+    DarkTheme,
+    DefaultTheme,
+    type InitialState,
+    NavigationContainer,
+} from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { OverlayHost } from '@/components/ui/overlay';
 import { useThemeColors } from '@/hooks/use-theme-colors';
 import { Paywall } from '@/lib/purchase/components/paywall';
+import { ShortcutDispatcher } from '@/lib/shortcuts/components/shortcut-dispatcher';
+import { WindowShortcuts } from '@/lib/shortcuts/components/window-shortcuts';
 import { OtherAccountDialog } from '@/lib/sync/components/other-account-dialog';
+import type { WindowProps } from '@/services/window-manager';
 import { AppStack } from './app-stack';
 
+/** A window that opens on an item has the library under it, for the back button. */
+function getInitialState(itemId?: string): InitialState | undefined {
+    if (!itemId) return undefined;
+    return { routes: [{ name: 'Drawer' }, { name: 'ItemDetail', params: { itemId } }] };
+}
+
 /** One window's screens, and the sheets and dialogs above them. */
-export function AppNavigation(): ReactElement {
+export function AppNavigation({ windowId = 'main', itemId }: WindowProps): ReactElement {
     const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
     const { background, border } = useThemeColors();
     const theme = useMemo(
@@ -20,12 +34,18 @@ export function AppNavigation(): ReactElement {
     );
 
     return (
-        <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+        <NavigationContainer
+            theme={theme}
+            initialState={getInitialState(itemId)}
+            documentTitle={{ enabled: false }}
+        >
             <OverlayHost>
                 <AppStack />
                 <OtherAccountDialog />
                 <Paywall />
             </OverlayHost>
+            <WindowShortcuts />
+            <ShortcutDispatcher windowId={windowId} />
         </NavigationContainer>
     );
 }

@@ -11,9 +11,13 @@ import { toRgbChannels } from '@/theme/colors';
 /** The ids of this window's open overlays, the frontmost last. */
 const openOverlayIdsAtom = atom<string[]>([]);
 
+export function useHasOpenOverlay(): boolean {
+    return useAtomValue(openOverlayIdsAtom).length > 0;
+}
+
 /** Draws overlays above `children`, and hides `children` from screen readers while one is open. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
-    const hasOpenOverlay = useAtomValue(openOverlayIdsAtom).length > 0;
+    const hasOpenOverlay = useHasOpenOverlay();
     return (
         <PortalProvider>
             <View aria-hidden={hasOpenOverlay} collapsable={false} className="flex-1">
@@ -26,7 +30,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
 interface OverlayProps {
     /** False while the content animates out; it then takes no input. */
     isOpen: boolean;
-    /** Called for Android's back button and VoiceOver's escape gesture. */
+    /** Called for Android's back button, the Escape key and VoiceOver's escape gesture. */
     onClose(): void;
     children: ReactNode;
 }

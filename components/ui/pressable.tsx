@@ -12,7 +12,7 @@ type NativePressableProps = ComponentProps<typeof NativePressable>;
 export interface PressableProps
     extends Omit<
         NativePressableProps,
-        'children' | 'style' | 'onPressIn' | 'onPressOut' | 'onHoverIn' | 'onHoverOut'
+        'children' | 'style' | 'onPressIn' | 'onPressOut' | 'onPointerEnter' | 'onPointerLeave'
     > {
     /** `scale` dims and shrinks (cards, buttons); `dim` only dims (full-width rows). */
     feedback?: 'scale' | 'dim';
@@ -38,8 +38,9 @@ export function Pressable({ feedback = 'scale', style, ...props }: PressableProp
             ]}
             onPressIn={() => setIsPressed(true)}
             onPressOut={() => setIsPressed(false)}
-            onHoverIn={() => setIsHovered(true)}
-            onHoverOut={() => setIsHovered(false)}
+            // `onHoverIn` never fires on iOS or Android.
+            onPointerEnter={({ nativeEvent }) => setIsHovered(nativeEvent.pointerType !== 'touch')}
+            onPointerLeave={() => setIsHovered(false)}
             {...props}
         />
     );

@@ -6,8 +6,10 @@ import {
     useEffect,
     useImperativeHandle,
     useRef,
+    useState,
 } from 'react';
 import { TextInput as NativeTextInput, type TextInputInstance } from 'react-native';
+import { useInputFocusReport } from '@/hooks/use-shortcut';
 import { useThemeColors } from '@/hooks/use-theme-colors';
 import { mergeClasses } from '@/theme/merge-classes';
 import { IsSheetSlidingInContext } from './sheet-context';
@@ -20,12 +22,15 @@ export function TextInput({
     autoFocus,
     className,
     onFocus,
+    onBlur,
     ...props
 }: TextInputProps): ReactElement {
     const colors = useThemeColors();
     const enclosingSheet = useBottomSheetInternal(true);
     const inputRef = useRef<TextInputInstance>(null);
     useImperativeHandle(ref, () => inputRef.current as TextInputInstance, []);
+    const [isFocused, setIsFocused] = useState(false);
+    useInputFocusReport(isFocused);
 
     // Focusing an input that is still below the window's edge would displace its sheet.
     const isSheetSlidingIn = use(IsSheetSlidingInContext);
@@ -48,7 +53,12 @@ export function TextInput({
                     ...state,
                     target: event.nativeEvent.target,
                 }));
+                setIsFocused(true);
                 onFocus?.(event);
+            }}
+            onBlur={(event) => {
+                setIsFocused(false);
+                onBlur?.(event);
             }}
             {...props}
         />

@@ -9,6 +9,7 @@ import { browserFilePicker } from './file-picker';
 import { openBrowserFileStore } from './file-store';
 import { fixedImageLabeler, settingTextReader } from './image-analysis';
 import { canvasImageProcessor } from './image-processor';
+import { createBrowserKeyboardShortcuts } from './keyboard-shortcuts';
 import { createBrowserLocalModel } from './local-model';
 import { settingNetworkMonitor } from './network-monitor';
 import { proxyPageFetcher } from './page-fetcher';
@@ -16,6 +17,7 @@ import { framePageRenderer } from './page-renderer';
 import { BrowserPager } from './pager';
 import { openBrowserShareInbox } from './share-inbox';
 import { createBrowserSyncStore } from './sync-store';
+import { createBrowserWindowManager } from './window-manager';
 
 /** The inferred return type keeps each stand-in's own methods for the dev panel and tests. */
 export async function createBrowserServices() {
@@ -32,6 +34,7 @@ export async function createBrowserServices() {
         fileStore,
         imageLabeler: fixedImageLabeler,
         imageProcessor: canvasImageProcessor,
+        keyboardShortcuts: createBrowserKeyboardShortcuts(),
         localModel: createBrowserLocalModel(),
         networkMonitor: settingNetworkMonitor,
         pageFetcher: proxyPageFetcher,
@@ -40,6 +43,7 @@ export async function createBrowserServices() {
         shareInbox: await openBrowserShareInbox(`${deviceName}:inbox`),
         syncStore: createBrowserSyncStore(fileStore, offsetClock),
         textReader: settingTextReader,
+        windowManager: createBrowserWindowManager(),
     } satisfies Services;
 }
 

@@ -6,6 +6,7 @@
         <title>Bowerbird</title>
         <link rel="icon" href="/preview/logo.svg" />
         <link rel="stylesheet" href="/preview.css" />
+        <link rel="stylesheet" href="/window-row.css" />
         <link rel="stylesheet" href="/dev-panel.css" />
     </head>
     <body>

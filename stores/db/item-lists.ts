@@ -137,6 +137,21 @@ export async function getItemIds(reader: RowReader, filter: ItemFilter): Promise
     return itemIds;
 }
 
+/** Returns those of `itemIds` that are deleted, or whose archived state is not `isArchived`. */
+export function findUnlistedIds(
+    reader: RowReader,
+    itemIds: string[],
+    isArchived: boolean
+): Promise<string[]> {
+    const { sql, parameters } = createConditions({ isArchived });
+    return selectValues(
+        reader,
+        `SELECT value FROM json_each(?) AS ids
+         WHERE NOT EXISTS (SELECT 1 FROM items WHERE items.id = ids.value AND ${sql})`,
+        [JSON.stringify(itemIds), ...parameters]
+    );
+}
+
 export interface NeighborIds {
     previousIds: string[];
     nextIds: string[];

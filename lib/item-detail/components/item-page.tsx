@@ -30,7 +30,7 @@ function LoadedItem({ item, isCurrent, stepActions }: LoadedItemProps): ReactEle
     const [pictureIndex, setPictureIndex] = useState(0);
     const [isViewerOpen, setIsViewerOpen] = useState(false);
     const shareItem = useShareItem(item, item.attachments[pictureIndex]);
-    const barActions = useBarActions(item, openViewer);
+    const barActions = useBarActions(item, isCurrent, openViewer);
     const menuActions = useMenuActions(item);
     const Layout = useIsWideWindow() ? SideBySideLayout : StackedLayout;
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import compact from 'lodash/compact';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
@@ -10,11 +11,12 @@ import type { Action } from '@/components/ui/action-sheet';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useBulkEdit } from '@/hooks/use-bulk-edit';
 import { useOpenUrl } from '@/hooks/use-open-url';
+import { useShortcut } from '@/hooks/use-shortcut';
 import { useReadAction } from '@/lib/reader/hooks/use-page-actions';
 import type { Item } from '@/stores/db/item-types';
 
-/** Returns the actions of the bar at the bottom of an item. */
-export function useBarActions(item: Item, openViewer: () => void): Action[] {
+/** Returns the actions of the bar at the bottom of an item, and handles their shortcuts. */
+export function useBarActions(item: Item, isCurrent: boolean, openViewer: () => void): Action[] {
     const { t } = useTranslation(['item-detail', 'common']);
     const navigation = useAppNavigation();
     const editItems = useBulkEdit();
@@ -30,6 +32,10 @@ export function useBarActions(item: Item, openViewer: () => void): Action[] {
         const isDeleted = await editItems([item.id], { type: 'trash', isInTrash: true });
         if (isDeleted && navigation.isFocused()) navigation.goBack();
     }
+
+    const hasShortcuts = useIsFocused() && isCurrent;
+    useShortcut('archive', hasShortcuts, toggleArchived);
+    useShortcut('delete', hasShortcuts, deleteItem);
 
     return compact([
         item.url && {

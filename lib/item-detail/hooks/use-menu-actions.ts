@@ -9,6 +9,7 @@ import { useToast } from '@/hooks/use-toast';
 import { useSortAgainAction } from '@/lib/classification/hooks/use-sort-again-action';
 import { useReadTextAction } from '@/lib/ocr/hooks/use-read-text-action';
 import { useRefreshAction } from '@/lib/reader/hooks/use-page-actions';
+import { useNewWindowAction } from '@/lib/windows/hooks/use-new-window-action';
 import { getItemText } from '@/stores/db/item-queries';
 import type { Item } from '@/stores/db/item-types';
 import type { Store } from '@/stores/db/store';
@@ -22,6 +23,7 @@ export function useMenuActions(item: Item): Action[] {
     const refreshAction = useRefreshAction(item);
     const sortAgainAction = useSortAgainAction(item.id);
     const readTextAction = useReadTextAction(item);
+    const newWindowAction = useNewWindowAction(item.id);
 
     async function copyLink(): Promise<void> {
         await externalApps.setClipboardText(item.url ?? '');
@@ -48,5 +50,6 @@ export function useMenuActions(item: Item): Action[] {
         refreshAction,
         sortAgainAction,
         readTextAction,
+        newWindowAction,
     ]);
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
@@ -7,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Action } from '@/components/ui/action-sheet';
 import { useRouteParams } from '@/hooks/use-app-navigation';
 import { useServices } from '@/hooks/use-services';
+import { useShortcut } from '@/hooks/use-shortcut';
 import { ItemPage } from '@/lib/item-detail/components/item-page';
 import { useItemSequence } from '@/lib/item-detail/hooks/use-item-sequence';
 
@@ -24,6 +26,12 @@ export function ItemDetailScreen(): ReactElement | null {
         Keyboard.dismiss();
         setCurrentIndex(index);
     }
+
+    const isFocused = useIsFocused();
+    useShortcut('previousItem', isFocused && currentIndex > 0, () => showItem(currentIndex - 1));
+    useShortcut('nextItem', isFocused && currentIndex < itemIds.length - 1, () =>
+        showItem(currentIndex + 1)
+    );
 
     function getStepActions(index: number): Action[] {
         if (itemIds.length === 1) return [];

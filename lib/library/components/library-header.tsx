@@ -6,13 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { useIsWideWindow } from '@/hooks/use-window-size';
+import { useIsWideWindow, useWindowWidth } from '@/hooks/use-window-size';
 import { useAddSheet } from '@/lib/capture/hooks/use-add-sheet';
 import { useScopeName } from '@/lib/library/hooks/use-scope-name';
 import { isArchiveShownAtom } from '@/lib/library/stores/filter-atoms';
 import { isSelectingAtom } from '@/lib/library/stores/selection-atoms';
 import { SearchInput } from '@/lib/search/components/search-input';
+import { useNewWindowAction } from '@/lib/windows/hooks/use-new-window-action';
 import { FilterChips } from './filter-chips';
+
+/** In a narrower window, a third button would cut the title off. */
+const NEW_WINDOW_BUTTON_MIN_WIDTH = 375;
 
 interface LibraryHeaderProps {
     /** False in a library without items, which has nothing to search or filter. */
@@ -25,6 +29,8 @@ export function LibraryHeader({ hasFilters }: LibraryHeaderProps): ReactElement 
     const isWideWindow = useIsWideWindow();
     const scopeName = useScopeName();
     const { openAddSheet } = useAddSheet();
+    const newWindowAction = useNewWindowAction();
+    const hasRoomForNewWindow = useWindowWidth() >= NEW_WINDOW_BUTTON_MIN_WIDTH;
     const isSelecting = useAtomValue(isSelectingAtom);
     const [isArchiveShown, setIsArchiveShown] = useAtom(isArchiveShownAtom);
     const title = isArchiveShown ? t('header.archive') : (scopeName ?? t('common:screens.library'));
@@ -36,6 +42,7 @@ export function LibraryHeader({ hasFilters }: LibraryHeaderProps): ReactElement 
         >
             <ScreenHeader title={title}>
                 {hasFilters && isWideWindow && <SearchInput className="me-2.5 w-[310px]" />}
+                {newWindowAction && hasRoomForNewWindow && <IconButton {...newWindowAction} />}
                 <IconButton
                     icon={Archive}
                     variant={isArchiveShown ? 'accent' : 'secondary'}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useAtom, useAtomValue } from 'jotai';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
@@ -13,6 +14,7 @@ import type { Action } from '@/components/ui/action-sheet';
 import { ColorPicker } from '@/components/ui/color-picker';
 import { Sheet } from '@/components/ui/sheet';
 import { useBulkEdit } from '@/hooks/use-bulk-edit';
+import { useShortcut } from '@/hooks/use-shortcut';
 import { isArchiveShownAtom } from '@/lib/library/stores/filter-atoms';
 import { selectedIdsAtom } from '@/lib/library/stores/selection-atoms';
 import type { BulkEdit } from '@/stores/db/bulk-edits';
@@ -34,6 +36,14 @@ export function SelectionActions(): ReactElement {
         if (isDone) setSelectedIds(null);
     }
 
+    function archiveSelection(): Promise<void> {
+        return editSelection({ type: 'archive', isArchived: !isArchiveShown });
+    }
+
+    function deleteSelection(): Promise<void> {
+        return editSelection({ type: 'trash', isInTrash: true });
+    }
+
     const actions: Action[] = [
         { label: t('selection.color'), icon: Palette, onPress: () => setOpenSheet('color') },
         {
@@ -45,16 +55,19 @@ export function SelectionActions(): ReactElement {
         {
             label: t(isArchiveShown ? 'selection.unarchive' : 'selection.archive'),
             icon: isArchiveShown ? ArchiveRestore : Archive,
-            onPress: () => editSelection({ type: 'archive', isArchived: !isArchiveShown }),
+            onPress: archiveSelection,
         },
         {
             label: t('common:actions.delete'),
             icon: Trash,
             isDestructive: true,
-            onPress: () => editSelection({ type: 'trash', isInTrash: true }),
+            onPress: deleteSelection,
         },
     ];
     const disabled = isEditing || selectedIds?.size === 0;
+    const hasShortcuts = useIsFocused() && selectedIds !== null && !disabled;
+    useShortcut('archive', hasShortcuts, archiveSelection);
+    useShortcut('delete', hasShortcuts, deleteSelection);
 
     return (
         <>

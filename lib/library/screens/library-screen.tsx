@@ -5,6 +5,7 @@ import Animated from 'react-native-reanimated';
 import { ItemGrid, type ItemGridHandle } from '@/components/item-grid';
 import { Screen } from '@/components/ui/screen';
 import { useLibraryCounts } from '@/hooks/use-library-counts';
+import { useIsTyping } from '@/hooks/use-shortcut';
 import { useIsWideWindow, useScreenMargin } from '@/hooks/use-window-size';
 import { AddSheet } from '@/lib/capture/components/add-sheet';
 import { LibraryCard } from '@/lib/library/components/library-card';
@@ -15,6 +16,7 @@ import { SelectionActions } from '@/lib/library/components/selection-actions';
 import { SelectionHeader } from '@/lib/library/components/selection-header';
 import { useLibraryBackHandler } from '@/lib/library/hooks/use-library-back-handler';
 import { isFiltered, useLibraryView } from '@/lib/library/hooks/use-library-view';
+import { useSelectionPruning } from '@/lib/library/hooks/use-selection-pruning';
 import { useShowEverything } from '@/lib/library/hooks/use-show-everything';
 import { useSlidingHeader } from '@/lib/library/hooks/use-sliding-header';
 import { isArchiveShownAtom } from '@/lib/library/stores/filter-atoms';
@@ -29,8 +31,11 @@ const styles = StyleSheet.create({
 export function LibraryScreen(): ReactElement {
     const { view, shownView } = useLibraryView();
     useLibraryBackHandler(view);
+    useSelectionPruning();
     const gridRef = useRef<ItemGridHandle>(null);
-    const header = useSlidingHeader(!useIsWideWindow(), view.filter);
+    const isWideWindow = useIsWideWindow();
+    const isTyping = useIsTyping();
+    const header = useSlidingHeader(!isWideWindow && !isTyping, view.filter);
     const paddingHorizontal = useScreenMargin();
     const showEverything = useShowEverything();
     const isSelecting = useAtomValue(isSelectingAtom);

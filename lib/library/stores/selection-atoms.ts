@@ -13,3 +13,10 @@ export const toggleSelectedAtom = atom(null, (get, set, itemId: string) => {
     if (!selectedIds.delete(itemId)) selectedIds.add(itemId);
     set(selectedIdsAtom, selectedIds);
 });
+
+export const deselectAtom = atom(null, (get, set, itemIds: string[]) => {
+    if (!get(isSelectingAtom)) return;
+    const selectedIds = new Set(get(selectedIdsAtom));
+    for (const itemId of itemIds) selectedIds.delete(itemId);
+    set(selectedIdsAtom, selectedIds);
+});

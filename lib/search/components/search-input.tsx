@@ -1,10 +1,16 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useAtom, useSetAtom } from 'jotai';
 import debounce from 'lodash/debounce';
-import { type ReactElement, useEffect, useMemo } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInputInstance } from 'react-native';
 import { SearchField } from '@/components/ui/search-field';
 import { MAX_QUERY_LENGTH } from '@/lib/search/search-query';
-import { searchedTextAtom, typedTextAtom } from '@/lib/search/stores/search-atoms';
+import {
+    isSearchFocusRequestedAtom,
+    searchedTextAtom,
+    typedTextAtom,
+} from '@/lib/search/stores/search-atoms';
 
 const SEARCH_DEBOUNCE_MS = 80;
 
@@ -23,8 +29,18 @@ export function SearchInput({ className }: { className?: string }): ReactElement
         return searchAfterPause.cancel;
     }, [searchAfterPause, typedText]);
 
+    const inputRef = useRef<TextInputInstance>(null);
+    const isScreenFocused = useIsFocused();
+    const [isFocusRequested, setIsFocusRequested] = useAtom(isSearchFocusRequestedAtom);
+    useEffect(() => {
+        if (!isFocusRequested || !isScreenFocused) return;
+        inputRef.current?.focus();
+        setIsFocusRequested(false);
+    }, [isFocusRequested, isScreenFocused, setIsFocusRequested]);
+
     return (
         <SearchField
+            ref={inputRef}
             value={typedText}
             placeholder={t('search.placeholder')}
             maxLength={MAX_QUERY_LENGTH}

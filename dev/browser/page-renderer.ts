@@ -15,7 +15,7 @@ const FRAME_HEAD = `
 /** Returns `html` with the phone's snapshot script and without references to other resources. */
 function createFrameHtml(html: string): string {
     const page = new DOMParser().parseFromString(html, 'text/html');
-    const selector = 'script[src], link[rel=stylesheet], iframe, meta[http-equiv]';
+    const selector = 'script[src], link:not([rel=canonical]), iframe, meta[http-equiv]';
     for (const element of page.querySelectorAll(selector)) element.remove();
     // The extractor reads `data-src` too, and the browser does not request it.
     for (const image of page.images) {

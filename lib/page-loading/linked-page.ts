@@ -1,4 +1,5 @@
 import type { ExtractedPage } from '@/lib/page-extraction/extract-page';
+import { parseWebUrl } from '@/utils/web-url';
 
 /** A page with fewer words may be a shell whose scripts load the text. */
 export const MIN_FULL_TEXT_WORD_COUNT = 200;
@@ -7,6 +8,8 @@ export const MIN_FULL_TEXT_WORD_COUNT = 200;
 export interface LinkedPage extends Omit<ExtractedPage, 'oembedUrl' | 'isBlocked'> {
     /** Derived from the URL. It replaces only a title that is the URL itself. */
     fallbackTitle: string | null;
+    /** Whether the URL after redirects is a site's home page. */
+    isHomePage: boolean;
     /** Whether a web view could show more than this source did. */
     isRenderable: boolean;
 }
@@ -33,5 +36,11 @@ export const EMPTY_PAGE: LinkedPage = {
     blocks: [],
     text: '',
     isExtendable: false,
+    isHomePage: false,
     isRenderable: false,
 };
+
+export function isHomePageUrl(url: string | null): boolean {
+    const parts = parseWebUrl(url ?? '');
+    return parts?.path === '/' && parts.query === '';
+}

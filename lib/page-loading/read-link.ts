@@ -6,7 +6,7 @@ import type { PageServices } from './page-context';
 import { readHtml, readResponse } from './read-response';
 import { completeRedditPost, parseRedditPost } from './reddit';
 import { sendRequest } from './requests';
-import { readVideoPage } from './video-sites';
+import { isVideoSiteShell, readVideoPage } from './video-sites';
 
 export interface SavedLink {
     itemId: string;
@@ -38,6 +38,8 @@ async function fetchPage(
         signal,
     });
     const result = await readResponse(response);
+    if (result.status === 'read' && isVideoSiteShell(url, result.page))
+        return { status: 'refused' };
     const redditPost = parseRedditPost(response?.finalUrl ?? url) ?? parseRedditPost(url);
     return redditPost ? completeRedditPost(services, redditPost, result, signal) : result;
 }

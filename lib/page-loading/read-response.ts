@@ -2,7 +2,7 @@ import { decodePage } from '@/lib/page-extraction/decode-page';
 import { extractPage } from '@/lib/page-extraction/extract-page';
 import type { ResourceResponse } from '@/services/page-fetcher';
 import { parseWebUrl } from '@/utils/web-url';
-import { EMPTY_PAGE, type LinkedPage, type PageResult } from './linked-page';
+import { EMPTY_PAGE, isHomePageUrl, type LinkedPage, type PageResult } from './linked-page';
 import { splitIntoParagraphs } from './plain-text';
 import { getMimeType, isGone, isSuccessful } from './requests';
 import { createTitleFromSegment } from './url-title';
@@ -14,7 +14,11 @@ const PDF_SIGNATURE = '%PDF-';
 export async function readHtml(html: string, url: string): Promise<PageResult> {
     const { isBlocked, oembedUrl: _, ...page } = await extractPage(html, url);
     if (isBlocked) return { status: 'refused' };
-    return { status: 'read', page: { ...page, fallbackTitle: null, isRenderable: true } };
+    const isHomePage = isHomePageUrl(url);
+    return {
+        status: 'read',
+        page: { ...page, fallbackTitle: null, isHomePage, isRenderable: true },
+    };
 }
 
 /** Reads a page, or a file such as a PDF or an image. A missing `response` is `unreachable`. */

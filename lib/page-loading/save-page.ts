@@ -9,7 +9,12 @@ import { queueClassification } from '@/stores/db/organizing-jobs';
 import { setTextStatus } from '@/stores/db/page-loads';
 import type { Store } from '@/stores/db/store';
 import type { Transaction } from '@/stores/db/transaction';
-import { type LinkedPage, MIN_FULL_TEXT_WORD_COUNT, type PageResult } from './linked-page';
+import {
+    isHomePageUrl,
+    type LinkedPage,
+    MIN_FULL_TEXT_WORD_COUNT,
+    type PageResult,
+} from './linked-page';
 import { updatePageFields } from './page-fields';
 import { saveTitle } from './save-title';
 
@@ -36,6 +41,14 @@ function mergeAttribution(preferred: Attribution, other: Attribution): Attributi
     };
 }
 
+/** Whether `page`, with `wordCount` words, stands in for the page that `item` holds. */
+function isPoorerPage(item: Item, page: LinkedPage, wordCount: number): boolean {
+    if (wordCount < item.wordCount * MIN_TRUSTED_TEXT_SHARE) return true;
+    // Many sites redirect a removed article to their home page, which can have more text.
+    const isRedirectedHome = page.isHomePage && !isHomePageUrl(item.url);
+    return isRedirectedHome && item.wordCount >= MIN_FULL_TEXT_WORD_COUNT;
+}
+
 /** Returns the URLs from which the item's cover should be downloaded. */
 async function writePage(
     transaction: Transaction,
@@ -45,18 +58,18 @@ async function writePage(
 ): Promise<string[]> {
     const { wordCount } = textFields;
     // A poorer page only fills gaps.
-    const isPoorer = wordCount < item.wordCount * MIN_TRUSTED_TEXT_SHARE;
+    const isPoorer = isPoorerPage(item, page, wordCount);
     if (!isPoorer || item.title === item.url) await saveTitle(transaction, item, page);
     await updatePageFields(transaction, item.id, {
         ...(isPoorer ? mergeAttribution(item, page) : mergeAttribution(page, item)),
         fetchedAt: transaction.time,
     });
-    if (wordCount > 0 && wordCount >= item.wordCount) {
+    if (!isPoorer && wordCount > 0 && wordCount >= item.wordCount) {
         await writeItemFields(transaction, [item.id], 'text', textFields);
     }
 
     const isShort = Math.max(wordCount, item.wordCount) < MIN_FULL_TEXT_WORD_COUNT;
-    const isPartial = page.isRenderable && (isShort || page.isExtendable);
+    const isPartial = page.isRenderable && (isShort || (page.isExtendable && !isPoorer));
     await setTextStatus(transaction, item.id, isPartial ? 'partial' : 'complete');
     await setItemStatuses(transaction, [item.id], { pageStatus: 'done' });
     return isPoorer && item.cover ? [] : page.coverUrls;

@@ -52,3 +52,10 @@ export async function readVideoPage(
         text,
     };
 }
+
+/** Whether `page` is the shell that a video site serves in place of the video at `url`. */
+export function isVideoSiteShell(url: string, page: LinkedPage): boolean {
+    const source = findVideoSource(url);
+    if (!source) return false;
+    return !page.title || page.title.replace(/^[\s-]+/, '') === source.siteName;
+}

@@ -25,10 +25,13 @@ export function measureViewport(list: ReaderList): { position: number; progress:
     return { position, progress };
 }
 
-export async function scrollToPosition(list: ReaderList, position: number): Promise<void> {
+/** Returns the scroll offset of `position`. */
+export async function scrollToPosition(list: ReaderList, position: number): Promise<number> {
     const { index, fraction } = findRowLocation(list.props.data ?? [], position);
-    // A row's height is an estimate until the first call has rendered it.
+    // A row's layout is an estimate until this call has rendered it.
     await list.scrollToIndex({ index });
-    const viewOffset = fraction * (list.getLayout(index)?.height ?? 0);
-    await list.scrollToIndex({ index, viewOffset });
+    const { y = 0, height = 0 } = list.getLayout(index) ?? {};
+    const offset = list.getFirstItemOffset() + y + fraction * height;
+    list.scrollToOffset({ offset, animated: false, skipFirstItemOffset: true });
+    return offset;
 }

@@ -60,9 +60,21 @@ export async function createReaderRows(blocks: readonly ContentBlock[]): Promise
     return rows;
 }
 
-/** Some imports bring an article as plain text, without blocks. */
-export async function readReaderRows(reader: RowReader, itemId: string): Promise<ReaderRow[]> {
+async function readBlocks(reader: RowReader, itemId: string): Promise<ContentBlock[]> {
     const blocks = await getItemBlocks(reader, itemId);
-    if (blocks.length > 0) return createReaderRows(blocks);
-    return createReaderRows(await splitIntoParagraphs((await getItemText(reader, itemId)) ?? ''));
+    if (blocks.length > 0) return blocks;
+    // Some imports bring an article as plain text.
+    return splitIntoParagraphs((await getItemText(reader, itemId)) ?? '');
+}
+
+/** Leaves out a first heading that repeats `title`, which the reader shows above the rows. */
+export async function readReaderRows(
+    reader: RowReader,
+    itemId: string,
+    title: string
+): Promise<ReaderRow[]> {
+    const blocks = await readBlocks(reader, itemId);
+    const [firstBlock] = blocks;
+    const repeatsTitle = firstBlock?.type === 'heading' && getBlockText(firstBlock) === title;
+    return createReaderRows(repeatsTitle ? blocks.slice(1) : blocks);
 }

@@ -78,7 +78,7 @@ testPreview(
         await pressButton(page, 'Text size and typeface');
         await pressButton(page, 'Larger text');
         await page.getByLabel('Size 4 of 7').waitFor();
-        await page.keyboard.press('Escape');
+        await page.mouse.click(200, 200);
         await page.getByLabel('Size 4 of 7').waitFor({ state: 'detached' });
 
         assert.equal(await getTopStage(page), stage);

@@ -17,7 +17,7 @@ describe('rows', () => {
         const blocks = Array.from({ length: 2345 }, (_, index) => createParagraph(`"${index}"`));
         const itemId = await insertTestItem(store, { bodyText: 'Text', blocks });
 
-        const rows = await readReaderRows(store, itemId);
+        const rows = await readReaderRows(store, itemId, 'Title');
 
         expect(rows.map((row) => row.block)).toEqual(blocks);
     });
@@ -28,12 +28,23 @@ describe('rows', () => {
             bodyText: 'First line,\nwrapped.\n\nSecond.',
         });
 
-        const rows = await readReaderRows(store, itemId);
+        const rows = await readReaderRows(store, itemId, 'Title');
 
         expect(rows.map((row) => getBlockText(row.block))).toEqual([
             'First line, wrapped.',
             'Second.',
         ]);
+    });
+
+    test('leave out a first heading that repeats the title', async () => {
+        const store = await openTestStore();
+        const heading: ContentBlock = { type: 'heading', level: 1, spans: [{ text: 'Title' }] };
+        const blocks = [heading, createParagraph('Text')];
+        const itemId = await insertTestItem(store, { bodyText: 'Text', blocks });
+
+        const rows = await readReaderRows(store, itemId, 'Title');
+
+        expect(rows.map((row) => getBlockText(row.block))).toEqual(['Text']);
     });
 
     test('split a very long block without losing text', async () => {

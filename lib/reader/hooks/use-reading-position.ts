@@ -35,10 +35,9 @@ export function useReadingPosition(
         const { position } = anchorRef.current;
         if (!list || position === 0) return;
         restoreCountRef.current += 1;
-        await scrollToPosition(list, position);
+        const offset = await scrollToPosition(list, position);
         restoreCountRef.current -= 1;
-        anchorRef.current = { position, offset: list.getAbsoluteLastScrollOffset() };
-        onProgressChange(measureViewport(list).progress);
+        anchorRef.current = { position, offset };
         setIsResumed(true);
     });
 
@@ -49,12 +48,14 @@ export function useReadingPosition(
 
     function handleScroll(): void {
         const list = listRef.current;
-        if (!list || !isResumed || restoreCountRef.current > 0) return;
-        const offset = list.getAbsoluteLastScrollOffset();
-        if (Math.abs(offset - anchorRef.current.offset) < MIN_OFFSET_CHANGE) return;
+        if (!list || !isLoaded) return;
         const { position, progress } = measureViewport(list);
-        anchorRef.current = { position, offset };
         onProgressChange(progress);
+
+        const offset = list.getAbsoluteLastScrollOffset();
+        const hasMoved = Math.abs(offset - anchorRef.current.offset) >= MIN_OFFSET_CHANGE;
+        if (!hasMoved || !isResumed || restoreCountRef.current > 0) return;
+        anchorRef.current = { position, offset };
         savePosition(position);
     }
 

@@ -3,6 +3,10 @@ import type { FlashListRef } from '@shopify/flash-list';
 import type { ReaderRow } from './reader-rows';
 import { findRowLocation, getReadingPosition, getReadingProgress } from './reading-position';
 
+/** A smaller difference between two scroll offsets is rounding. */
+export const OFFSET_TOLERANCE = 4;
+const MAX_SCROLL_ATTEMPT_COUNT = 3;
+
 export type ReaderList = FlashListRef<ReaderRow>;
 
 /** `offset` is a scroll offset in or beyond the row at `index`. */
@@ -25,13 +29,15 @@ export function measureViewport(list: ReaderList): { position: number; progress:
     return { position, progress };
 }
 
-/** Returns the scroll offset of `position`. */
-export async function scrollToPosition(list: ReaderList, position: number): Promise<number> {
+/** Layouts are estimates until their rows have rendered, so a long jump can need a correction. */
+export async function scrollToPosition(list: ReaderList, position: number): Promise<void> {
     const { index, fraction } = findRowLocation(list.props.data ?? [], position);
-    // A row's layout is an estimate until this call has rendered it.
-    await list.scrollToIndex({ index });
-    const { y = 0, height = 0 } = list.getLayout(index) ?? {};
-    const offset = list.getFirstItemOffset() + y + fraction * height;
-    list.scrollToOffset({ offset, animated: false, skipFirstItemOffset: true });
-    return offset;
+    const getOffsetInRow = (): number => fraction * (list.getLayout(index)?.height ?? 0);
+    for (let attempt = 0; attempt < MAX_SCROLL_ATTEMPT_COUNT; attempt++) {
+        await list.scrollToIndex({ index, viewOffset: getOffsetInRow(), animated: false });
+        const rowOffset = list.getFirstItemOffset() + (list.getLayout(index)?.y ?? 0);
+        const distance = rowOffset + getOffsetInRow() - list.getAbsoluteLastScrollOffset();
+        const isAtEnd = distance > 0 && measureViewport(list).progress === 1;
+        if (Math.abs(distance) < OFFSET_TOLERANCE || isAtEnd) return;
+    }
 }

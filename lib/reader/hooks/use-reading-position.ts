@@ -1,12 +1,14 @@
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWindowWidth } from '@/hooks/use-window-size';
-import { measureViewport, type ReaderList, scrollToPosition } from '@/lib/reader/list-position';
+import {
+    measureViewport,
+    OFFSET_TOLERANCE,
+    type ReaderList,
+    scrollToPosition,
+} from '@/lib/reader/list-position';
 import type { ReaderTypography } from '@/lib/reader/reader-appearance';
 import type { Item } from '@/stores/db/item-types';
 import { usePositionSaver } from './use-position-saver';
-
-/** A smaller difference is rounding, which must not overwrite another device's newer position. */
-const MIN_OFFSET_CHANGE = 4;
 
 interface ReadingPosition {
     listRef: RefObject<ReaderList | null>;
@@ -35,9 +37,10 @@ export function useReadingPosition(
         const { position } = anchorRef.current;
         if (!list || position === 0) return;
         restoreCountRef.current += 1;
-        const offset = await scrollToPosition(list, position);
+        await scrollToPosition(list, position);
         restoreCountRef.current -= 1;
-        anchorRef.current = { position, offset };
+        anchorRef.current = { position, offset: list.getAbsoluteLastScrollOffset() };
+        onProgressChange(measureViewport(list).progress);
         setIsResumed(true);
     });
 
@@ -53,7 +56,8 @@ export function useReadingPosition(
         onProgressChange(progress);
 
         const offset = list.getAbsoluteLastScrollOffset();
-        const hasMoved = Math.abs(offset - anchorRef.current.offset) >= MIN_OFFSET_CHANGE;
+        // Opening the reader alone must not overwrite another device's newer position.
+        const hasMoved = Math.abs(offset - anchorRef.current.offset) >= OFFSET_TOLERANCE;
         if (!hasMoved || !isResumed || restoreCountRef.current > 0) return;
         anchorRef.current = { position, offset };
         savePosition(position);

@@ -19,8 +19,8 @@ export function useReadAction({ id, kind }: Item): Action | null {
     };
 }
 
-/** Returns `null` unless `item` is a link. */
-export function useRefreshAction({ id, pageStatus }: Item): Action | null {
+/** Returns `null` unless `item` is a link. A first read completes the save, so it never locks. */
+export function useRefreshAction({ id, pageStatus, fetchedAt }: Item): Action | null {
     const { t } = useTranslation('reader');
     const runAction = useAction();
     if (pageStatus === 'none') return null;
@@ -30,7 +30,7 @@ export function useRefreshAction({ id, pageStatus }: Item): Action | null {
         onPress: () =>
             runAction(
                 (store) => store.write((transaction) => requestPageRefresh(transaction, id)),
-                { isAllowedWhenLocked: true }
+                { isAllowedWhenLocked: fetchedAt === null }
             ),
     };
 }

@@ -59,7 +59,11 @@ export function PaywallActions(): ReactElement {
 
     return (
         <View>
-            {notice && <PurchaseNotice name={notice} className="mb-3 rounded-card bg-fill" />}
+            {notice && (
+                <View className="pb-3">
+                    <PurchaseNotice name={notice} />
+                </View>
+            )}
             <Button disabled={activity === 'restoring'} {...getMainButtonProps()} />
             <Button
                 variant="plain"

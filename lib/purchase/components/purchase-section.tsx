@@ -75,7 +75,11 @@ export function PurchaseSection(): ReactElement | null {
                 disabled={activity !== 'idle'}
                 onPress={restorePurchase}
             />
-            {notice && <PurchaseNotice name={notice} className="border-t border-border" />}
+            {notice && (
+                <View className="px-2 pb-2">
+                    <PurchaseNotice name={notice} />
+                </View>
+            )}
         </GroupedSection>
     );
 }

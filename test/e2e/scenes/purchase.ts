@@ -55,6 +55,8 @@ export const scenes: Scene[] = [
         arrange: showPaywall,
     },
     { name: 'paywall-trial', arrange: (page) => page.getByText(/^Free for 5 days/).click() },
+    { name: 'paywall-small-phone', width: 320, height: 568, arrange: showPaywall },
+    { name: 'paywall-tablet', width: 1194, arrange: showPaywall },
     { name: 'paywall-offline', parameters: { network: 'offline' }, arrange: showPaywall },
     {
         ...createWaitingScene('paywall-loading-price', 'Try Again', 'Getting the price…'),

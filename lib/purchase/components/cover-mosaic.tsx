@@ -19,6 +19,8 @@ const TILE_OFFSETS = sortBy(
     range(COLUMN_COUNT * ROW_COUNT).map((index) => ({
         x: (index % COLUMN_COUNT) - 2.4,
         y: Math.floor(index / COLUMN_COUNT) - 1.9,
+        // Shifts each row, so that neighboring tiles get different artwork.
+        artworkIndex: (index % COLUMN_COUNT) + 3 * Math.floor(index / COLUMN_COUNT),
     })),
     ({ x, y }) => Math.hypot(x, y + 0.3)
 );
@@ -48,9 +50,11 @@ export function CoverMosaic(): ReactElement {
             className="absolute inset-0 items-center justify-center overflow-hidden"
         >
             {coverPaths &&
-                TILE_OFFSETS.map(({ x, y }, index) => {
+                TILE_OFFSETS.map(({ x, y, artworkIndex }, index) => {
                     const coverPath = coverPaths[index];
-                    const artwork = coverPath ? undefined : ARTWORKS[index % ARTWORKS.length];
+                    const artwork = coverPath
+                        ? undefined
+                        : ARTWORKS[artworkIndex % ARTWORKS.length];
                     return (
                         <View
                             key={`${x},${y}`}

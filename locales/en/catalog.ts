@@ -7,6 +7,7 @@ import library from './library.json';
 import model from './model.json';
 import purchase from './purchase.json';
 import reader from './reader.json';
+import recovery from './recovery.json';
 import settings from './settings.json';
 import sync from './sync.json';
 import topics from './topics.json';
@@ -23,6 +24,7 @@ export const catalog = {
     model,
     purchase,
     reader,
+    recovery,
     settings,
     sync,
     topics,

@@ -3,6 +3,8 @@ import type { ItemColor } from '@/utils/item-colors';
 import type { ItemKind } from '@/utils/item-kinds';
 import { CARD_JSON, selectObjects } from './item-queries';
 import type { ItemCard } from './item-types';
+import { getHeadingToken } from './search-index';
+import { TAGGED_ITEMS } from './tag-summaries';
 import { type RowReader, selectValues } from './transaction';
 
 export const PAGE_SIZE = 60;
@@ -58,7 +60,8 @@ function createConditions(filter: ItemFilter): { sql: string; parameters: SqlVal
     if (topicId) addCondition('topic_id = ?', topicId);
     if (tagKey) {
         addCondition(
-            'items.id IN (SELECT item_id FROM tags WHERE label_key = ? AND is_removed = 0)',
+            `EXISTS (SELECT 1 FROM tags INDEXED BY tags_by_label
+                     WHERE label_key = ? AND item_sort_key = sort_key AND is_removed = 0)`,
             tagKey
         );
     }
@@ -68,7 +71,17 @@ function createConditions(filter: ItemFilter): { sql: string; parameters: SqlVal
     return { sql: conditions.join(' AND '), parameters };
 }
 
+function createTagSection(tagKey: string, filter: ItemFilter): ListSection {
+    const { sql, parameters } = createConditions(filter);
+    return {
+        source: `FROM ${TAGGED_ITEMS} AND label_key = ? AND ${sql}`,
+        parameters: [tagKey, ...parameters],
+        sortColumn: 'item_sort_key',
+    };
+}
+
 function createBrowseSection(filter: ItemFilter): ListSection {
+    if (filter.tagKey) return createTagSection(filter.tagKey, { ...filter, tagKey: undefined });
     const { sql, parameters } = createConditions(filter);
     // The unary plus makes SQLite find a day's few items by date and then sort them.
     const sortColumn = filter.createdRange ? '+sort_key' : 'sort_key';
@@ -95,7 +108,7 @@ function createMatchExpression(tokens: readonly string[]): string {
 function createSections(filter: ItemFilter): ListSection[] {
     if (!filter.searchTokens) return [createBrowseSection(filter)];
     const anywhere = createMatchExpression(filter.searchTokens);
-    const inHeading = `(heading : ${anywhere})`;
+    const inHeading = createMatchExpression(filter.searchTokens.map(getHeadingToken));
     return [
         createSearchSection(filter, inHeading),
         createSearchSection(filter, `${anywhere} NOT ${inHeading}`),

@@ -115,10 +115,10 @@ export interface LibraryCounts {
 
 export async function getLibraryCounts(reader: RowReader): Promise<LibraryCounts> {
     const [counts] = await reader.getRows<LibraryCounts>(
-        `SELECT
-            (SELECT count(*) FROM items WHERE deleted_at IS NULL AND is_archived = 0) AS libraryCount,
-            (SELECT count(*) FROM items WHERE deleted_at IS NULL AND is_archived = 1) AS archiveCount,
-            (SELECT count(*) FROM items WHERE deleted_at IS NOT NULL) AS trashCount`
+        `SELECT total(item_count) FILTER (WHERE list = 'library') AS libraryCount,
+            total(item_count) FILTER (WHERE list = 'archive') AS archiveCount,
+            total(item_count) FILTER (WHERE list = 'trash') AS trashCount
+         FROM item_counts`
     );
     return counts ?? { libraryCount: 0, archiveCount: 0, trashCount: 0 };
 }

@@ -1,5 +1,6 @@
 /** What classification reads of the library's topics and tags. No query scans all tags. */
 import type { WriteSource } from './field-versions';
+import { selectTagLabel } from './tag-label';
 import { IN_JSON_ARRAY, type RowReader, selectValues } from './transaction';
 
 const RECENT_ITEM_COUNT = 200;
@@ -29,7 +30,7 @@ export function getTopicNames(
         reader,
         `SELECT name AS value FROM topics
          ORDER BY name_key ${IN_JSON_ARRAY} DESC,
-            (SELECT count(*) FROM items WHERE topic_id = topics.id) DESC, name_key
+            (SELECT total(item_count) FROM item_counts WHERE topic_id = topics.id) DESC, name_key
          LIMIT ?`,
         [JSON.stringify(preferredKeys), limit]
     );
@@ -43,8 +44,8 @@ export function getTagLabels(
 ): Promise<string[]> {
     return selectValues(
         reader,
-        `SELECT min(label) AS value FROM tags WHERE is_removed = 0 AND label_key ${IN_JSON_ARRAY}
-         GROUP BY label_key ORDER BY count(*) DESC, label_key LIMIT ?`,
+        `SELECT ${selectTagLabel('tag_counts.label_key')} AS value FROM tag_counts
+         WHERE label_key ${IN_JSON_ARRAY} ORDER BY use_count DESC, label_key LIMIT ?`,
         [JSON.stringify(keys), limit]
     );
 }

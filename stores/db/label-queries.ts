@@ -1,4 +1,5 @@
 import { selectObjects } from './item-queries';
+import { selectTagLabel } from './tag-label';
 import type { RowReader } from './transaction';
 
 export const MOSAIC_COVER_COUNT = 3;
@@ -22,19 +23,19 @@ export interface TagCount {
 
 /** Returns every topic, the largest first. */
 export function getTopicSummaries(reader: RowReader): Promise<TopicSummary[]> {
-    const untrashedItems = 'items WHERE topic_id = topics.id AND deleted_at IS NULL';
-    const topicItems = `${untrashedItems} AND is_archived = 0`;
+    const selectCount = (list: 'library' | 'archive'): string =>
+        `(SELECT coalesce(sum(item_count), 0) FROM item_counts
+          WHERE topic_id = topics.id AND list = '${list}')`;
     return selectObjects(
         reader,
-        `WITH counted AS MATERIALIZED (
-            SELECT id, name, name_key, (SELECT count(*) FROM ${topicItems}) AS item_count FROM topics)
-         SELECT json_object('id', id, 'name', name, 'itemCount', item_count,
-            'archivedCount', (SELECT count(*) FROM ${untrashedItems} AND is_archived = 1),
-            'coverPaths', (
-            SELECT json_group_array(cover_path) FROM (
-                SELECT cover_path FROM ${topicItems} AND cover_path IS NOT NULL
+        `SELECT json_object('id', id, 'name', name,
+            'itemCount', ${selectCount('library')}, 'archivedCount', ${selectCount('archive')},
+            'coverPaths', (SELECT json_group_array(cover_path) FROM (
+                SELECT cover_path FROM items
+                WHERE topic_id = topics.id AND deleted_at IS NULL AND is_archived = 0
+                    AND cover_path IS NOT NULL
                 ORDER BY sort_key DESC LIMIT ${MOSAIC_COVER_COUNT}))) AS json
-         FROM counted AS topics ORDER BY item_count DESC, name_key`
+         FROM topics ORDER BY ${selectCount('library')} DESC, name_key`
     );
 }
 
@@ -45,9 +46,10 @@ export function getTagCounts(
     limit: number
 ): Promise<TagCount[]> {
     return reader.getRows(
-        `SELECT label_key AS key, min(label) AS label, count(*) AS useCount FROM tags
-         WHERE is_removed = 0 AND instr(label_key, ?) > 0 GROUP BY label_key
-         ORDER BY instr(label_key, ?) > 1, useCount DESC, label_key LIMIT ?`,
-        [keyPart, keyPart, limit]
+        `SELECT label_key AS key, ${selectTagLabel('counts.label_key')} AS label, use_count AS useCount
+         FROM (SELECT *, instr(label_key, ?) AS match_position FROM tag_counts WHERE match_position > 0
+               ORDER BY match_position > 1, use_count DESC, label_key LIMIT ?) AS counts
+         ORDER BY match_position > 1, use_count DESC, label_key`,
+        [keyPart, limit]
     );
 }

@@ -6,12 +6,14 @@ import { runInTransaction } from './transaction';
 export const MIGRATIONS: readonly string[] = [CREATE_LIBRARY];
 
 /**
- * The last two halve what a bulk write sends to the disk: statement journals stay in memory, and a
- * page that consecutive transactions change is checkpointed once.
+ * The page cache holds 16 MB, where the default is 2 MB. The last two settings halve what a bulk
+ * write sends to the disk: statement journals stay in memory, and a page that consecutive
+ * transactions change is checkpointed once.
  */
 const CONNECTION_SETTINGS = `
     PRAGMA journal_mode = WAL;
     PRAGMA foreign_keys = ON;
+    PRAGMA cache_size = -16000;
     PRAGMA temp_store = MEMORY;
     PRAGMA wal_autocheckpoint = 8000;`;
 

@@ -123,8 +123,8 @@ export async function skipOcr(transaction: Transaction, priority: JobPriority): 
 export async function resumeOcr(transaction: Transaction): Promise<void> {
     const itemIds = await selectValues(
         transaction,
-        `SELECT id AS value FROM items
-         WHERE kind_filter = 'screenshot' AND deleted_at IS NULL AND ocr_status = 'none'`
+        `SELECT id AS value FROM items INDEXED BY unread_screenshots
+         WHERE kind = 'screenshot' AND deleted_at IS NULL AND ocr_status = 'none'`
     );
     await enqueueOcr(transaction, itemIds, JOB_PRIORITIES.bulk);
 }

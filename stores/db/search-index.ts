@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk';
 import { splitText } from '@/utils/split-text';
-import { createIndexText } from '@/utils/text-folding';
+import { createIndexText, splitIntoTokens } from '@/utils/text-folding';
 import { yieldWhenDue } from '@/utils/time-slicing';
 import { getUrlHost } from '@/utils/url-host';
 import { IN_JSON_ARRAY, insertRows, type Transaction } from './transaction';
@@ -17,10 +17,23 @@ interface SearchDocument {
     body: string;
 }
 
-async function createIndexTextInSlices(text: string): Promise<string> {
+/**
+ * Returns the second form in which a token of a title, tag or topic is indexed. Folding removes `§`
+ * from all other text. A column filter would instead read every body match of a common word.
+ */
+export function getHeadingToken(token: string): string {
+    return `§${token}`;
+}
+
+function createHeadingIndexText(text: string): string {
+    const tokens = splitIntoTokens(createIndexText(text));
+    return [...tokens, ...tokens.map(getHeadingToken)].join(' ');
+}
+
+async function convertInSlices(text: string, convert: (part: string) => string): Promise<string> {
     const parts: string[] = [];
     for (const part of splitText(text, FOLDED_CHUNK_LENGTH)) {
-        parts.push(createIndexText(part));
+        parts.push(convert(part));
         await yieldWhenDue();
     }
     return parts.join(' ');
@@ -41,11 +54,9 @@ async function indexItems(transaction: Transaction, itemIds: readonly string[]):
     );
     const rows = [];
     for (const { sortKey, url, heading, body } of documents) {
-        rows.push({
-            rowid: sortKey,
-            heading: await createIndexTextInSlices(heading),
-            body: await createIndexTextInSlices(`${getUrlHost(url)} ${body}`),
-        });
+        const headingText = await convertInSlices(heading, createHeadingIndexText);
+        const bodyText = await convertInSlices(`${getUrlHost(url)} ${body}`, createIndexText);
+        rows.push({ rowid: sortKey, tokens: `${headingText} ${bodyText}` });
     }
     await insertRows(transaction, 'INSERT OR REPLACE INTO item_search', rows);
 }

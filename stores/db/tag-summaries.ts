@@ -1,10 +1,13 @@
 import { selectObjects } from './item-queries';
 import { MOSAIC_COVER_COUNT } from './label-queries';
+import { selectTagLabel } from './tag-label';
 import { type RowReader, selectValues } from './transaction';
 
 export const TAG_PAGE_SIZE = 200;
 
-const TAGGED_ITEMS = `tags INDEXED BY tags_by_label CROSS JOIN items ON items.id = item_id
+/** Joins tags with their items outside the trash, in the order of label key and sort key. */
+export const TAGGED_ITEMS = `tags INDEXED BY tags_by_label
+    CROSS JOIN items INDEXED BY items_for_search ON sort_key = item_sort_key
     WHERE is_removed = 0 AND deleted_at IS NULL`;
 
 export interface TagSummary {
@@ -19,7 +22,7 @@ export interface TagSummary {
 export function getTagSummaryPage(reader: RowReader, afterKey: string): Promise<TagSummary[]> {
     return selectObjects(
         reader,
-        `SELECT json_object('key', label_key, 'label', min(label),
+        `SELECT json_object('key', label_key, 'label', ${selectTagLabel('tags.label_key')},
             'itemCount', sum(NOT is_archived), 'archivedCount', sum(is_archived)) AS json
          FROM ${TAGGED_ITEMS} AND label_key > ? GROUP BY label_key ORDER BY label_key LIMIT ?`,
         [afterKey, TAG_PAGE_SIZE]
@@ -27,11 +30,15 @@ export function getTagSummaryPage(reader: RowReader, afterKey: string): Promise<
 }
 
 /** Returns the newest covers of a tag's items, those of archived items last. */
-export function getTagCoverPaths(reader: RowReader, tagKey: string): Promise<string[]> {
-    return selectValues(
-        reader,
-        `SELECT cover_path AS value FROM ${TAGGED_ITEMS} AND label_key = ? AND cover_path IS NOT NULL
-         ORDER BY is_archived, sort_key DESC LIMIT ?`,
-        [tagKey, MOSAIC_COVER_COUNT]
-    );
+export async function getTagCoverPaths(reader: RowReader, tagKey: string): Promise<string[]> {
+    const selectCoverPaths = (isArchived: 0 | 1, limit: number): Promise<string[]> =>
+        selectValues(
+            reader,
+            `SELECT cover_path AS value FROM ${TAGGED_ITEMS}
+             AND label_key = ? AND is_archived = ? AND cover_path IS NOT NULL
+             ORDER BY item_sort_key DESC LIMIT ?`,
+            [tagKey, isArchived, limit]
+        );
+    const paths = await selectCoverPaths(0, MOSAIC_COVER_COUNT);
+    return [...paths, ...(await selectCoverPaths(1, MOSAIC_COVER_COUNT - paths.length))];
 }

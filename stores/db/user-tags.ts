@@ -1,6 +1,7 @@
 import { getLabelKey } from '@/utils/label-key';
+import { getTagLabel } from './tag-label';
 import { writeTag } from './tags';
-import { selectValues, type Transaction } from './transaction';
+import type { Transaction } from './transaction';
 
 /** Adds a tag that the user typed or picked, spelled as the library already spells it. */
 export async function addUserTag(
@@ -8,11 +9,7 @@ export async function addUserTag(
     itemId: string,
     label: string
 ): Promise<void> {
-    const [existingLabel] = await selectValues(
-        transaction,
-        'SELECT label AS value FROM tags WHERE label_key = ? AND is_removed = 0 ORDER BY label LIMIT 1',
-        [getLabelKey(label)]
-    );
+    const existingLabel = await getTagLabel(transaction, getLabelKey(label));
     await writeTag(transaction, [itemId], { label: existingLabel ?? label, source: 'user' });
 }
 

@@ -1,5 +1,6 @@
 import { openTestStore } from '@/test/create-test-services';
 import { insertTestItem, insertTestItems } from '@/test/insert-test-item';
+import { resaveItem } from '../item-edits';
 import { getItemIds, getItemPage, PAGE_SIZE } from '../item-lists';
 
 test('continues a list after its cursor although a newer item was saved', async () => {
@@ -26,4 +27,26 @@ test.each([
     await insertTestItem(store, otherFields);
 
     expect(await getItemIds(store, filter)).toEqual([itemId]);
+});
+
+test('moves an item that was saved again to the top of its tag', async () => {
+    const store = await openTestStore();
+    const [olderId = '', newerId] = await insertTestItems(store, 2, {
+        tags: [{ label: 'Figs', source: 'auto' }],
+    });
+
+    await store.write((transaction) => resaveItem(transaction, olderId, transaction.time + 1));
+
+    expect(await getItemIds(store, { tagKey: 'figs' })).toEqual([olderId, newerId]);
+});
+
+test('restricts a search to a tag', async () => {
+    const store = await openTestStore();
+    const itemId = await insertTestItem(store, {
+        title: 'Jam',
+        tags: [{ label: 'Figs', source: 'auto' }],
+    });
+    await insertTestItem(store, { title: 'Jam' });
+
+    expect(await getItemIds(store, { tagKey: 'figs', searchTokens: ['jam'] })).toEqual([itemId]);
 });

@@ -20,6 +20,8 @@ CREATE TABLE items (
     -- By this device's clock: for another device's deletion, the time of its arrival.
     deleted_at INTEGER,
     is_archived INTEGER NOT NULL DEFAULT 0,
+    list TEXT GENERATED ALWAYS AS (
+        iif(deleted_at IS NULL, iif(is_archived, 'archive', 'library'), 'trash')),
     color TEXT,
     topic_id TEXT,
     topic_source TEXT NOT NULL DEFAULT 'auto',
@@ -51,9 +53,34 @@ CREATE INDEX items_by_color ON items (color, is_archived, sort_key) WHERE delete
 CREATE INDEX items_by_topic ON items (topic_id, deleted_at, is_archived, sort_key);
 CREATE INDEX items_by_creation ON items (created_at) WHERE deleted_at IS NULL;
 CREATE INDEX items_to_classify ON items (sort_status, deleted_at) WHERE sort_status <> 'done';
+CREATE INDEX unread_screenshots ON items (deleted_at)
+    WHERE kind = 'screenshot' AND ocr_status = 'none';
 CREATE INDEX items_in_trash ON items (deleted_at) WHERE deleted_at IS NOT NULL;
 -- Lets a search filter and count its matches without reading their rows.
 CREATE INDEX items_for_search ON items (sort_key, is_archived, color, kind) WHERE deleted_at IS NULL;
+
+-- Derived from items. topic_id is '' for the items without a topic.
+CREATE TABLE item_counts (
+    topic_id TEXT NOT NULL,
+    list TEXT NOT NULL,
+    item_count INTEGER NOT NULL,
+    PRIMARY KEY (topic_id, list)
+) WITHOUT ROWID;
+CREATE TRIGGER count_inserted_item AFTER INSERT ON items BEGIN
+    INSERT INTO item_counts VALUES (coalesce(new.topic_id, ''), new.list, 1)
+    ON CONFLICT DO UPDATE SET item_count = item_count + 1;
+END;
+CREATE TRIGGER count_deleted_item AFTER DELETE ON items BEGIN
+    UPDATE item_counts SET item_count = item_count - 1
+    WHERE topic_id = coalesce(old.topic_id, '') AND list = old.list;
+END;
+CREATE TRIGGER count_moved_item AFTER UPDATE OF topic_id, is_archived, deleted_at ON items
+WHEN new.topic_id IS NOT old.topic_id OR new.list <> old.list BEGIN
+    UPDATE item_counts SET item_count = item_count - 1
+    WHERE topic_id = coalesce(old.topic_id, '') AND list = old.list;
+    INSERT INTO item_counts VALUES (coalesce(new.topic_id, ''), new.list, 1)
+    ON CONFLICT DO UPDATE SET item_count = item_count + 1;
+END;
 
 -- Long text is kept apart, so that lists never read it. Every item has one row.
 CREATE TABLE item_texts (
@@ -87,10 +114,39 @@ CREATE TABLE tags (
     is_removed INTEGER NOT NULL,
     -- Set by a removal throughout the library: the tag's new label, or '' when it was deleted.
     replaced_by TEXT,
+    -- A copy of items.sort_key, so that tags_by_label holds a tag's items in list order.
+    item_sort_key INTEGER,
     PRIMARY KEY (item_id, label_key)
 ) WITHOUT ROWID;
-CREATE INDEX tags_by_label ON tags (label_key, label) WHERE is_removed = 0;
+CREATE INDEX tags_by_label ON tags (label_key, item_sort_key, label) WHERE is_removed = 0;
 CREATE INDEX replaced_tags ON tags (label_key) WHERE replaced_by IS NOT NULL;
+
+CREATE TRIGGER copy_sort_key_to_new_tag AFTER INSERT ON tags BEGIN
+    UPDATE tags SET item_sort_key = (SELECT sort_key FROM items WHERE id = new.item_id)
+    WHERE item_id = new.item_id AND label_key = new.label_key;
+END;
+CREATE TRIGGER copy_new_sort_key_to_tags AFTER UPDATE OF sort_key ON items
+WHEN new.sort_key <> old.sort_key BEGIN
+    UPDATE tags SET item_sort_key = new.sort_key WHERE item_id = new.id;
+END;
+
+-- Derived from tags. use_count includes archived and trashed items.
+CREATE TABLE tag_counts (label_key TEXT PRIMARY KEY, use_count INTEGER NOT NULL) WITHOUT ROWID;
+CREATE TRIGGER count_inserted_tag AFTER INSERT ON tags WHEN NOT new.is_removed BEGIN
+    INSERT INTO tag_counts VALUES (new.label_key, 1)
+    ON CONFLICT DO UPDATE SET use_count = use_count + 1;
+END;
+CREATE TRIGGER count_deleted_tag AFTER DELETE ON tags WHEN NOT old.is_removed BEGIN
+    UPDATE tag_counts SET use_count = use_count - 1 WHERE label_key = old.label_key;
+END;
+CREATE TRIGGER count_updated_tag AFTER UPDATE OF is_removed ON tags
+WHEN new.is_removed <> old.is_removed BEGIN
+    INSERT INTO tag_counts VALUES (new.label_key, iif(new.is_removed, -1, 1))
+    ON CONFLICT DO UPDATE SET use_count = use_count + excluded.use_count;
+END;
+CREATE TRIGGER delete_unused_tag_count AFTER UPDATE ON tag_counts WHEN new.use_count = 0 BEGIN
+    DELETE FROM tag_counts WHERE label_key = new.label_key;
+END;
 
 CREATE TABLE summaries (
     item_id TEXT PRIMARY KEY REFERENCES items ON DELETE CASCADE,
@@ -146,10 +202,10 @@ CREATE TABLE topic_records (
     is_live INTEGER NOT NULL DEFAULT 0
 ) WITHOUT ROWID;
 
--- heading holds title, tags and topic; body holds everything else that is searched.
+-- tokens holds every searched word, and those of title, tags and topic again with a prefix.
 CREATE VIRTUAL TABLE item_search USING fts5 (
-    heading, body,
-    content = '', contentless_delete = 1, detail = column, prefix = '1 2 3 4', tokenize = 'ascii'
+    tokens,
+    content = '', contentless_delete = 1, detail = none, prefix = '1 2 3 4', tokenize = 'ascii'
 );
 CREATE TABLE stale_search_rows (
     item_id TEXT PRIMARY KEY REFERENCES items ON DELETE CASCADE

@@ -31,7 +31,9 @@ function getDeveloperLinkText(document: PageDocument, { heading }: PageTitle): s
         .slice(heading.endIndex, heading.endIndex + DEVELOPER_LINK_DISTANCE)
         .filter((node) => node.type === 'element')
         .find(({ attributes }) => DEVELOPER_URL_PATTERN.test(attributes.href ?? ''));
-    return link && getLabelText(document, link);
+    const text = link && getLabelText(document, link);
+    // A link such as "More by this developer" describes its target without naming it.
+    return text?.toLowerCase().includes('developer') ? undefined : text;
 }
 
 /** Returns the developer that a store shows below an app's name, or else the declared one. */

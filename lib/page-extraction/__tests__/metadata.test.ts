@@ -144,6 +144,20 @@ describe('kind', () => {
         expect(page).toMatchObject({ kind: 'app', title: 'Ridge', developer: 'Tor Labs' });
         expect(page.coverUrls[0]).toBe('https://example.com/icon.png');
     });
+
+    test.each([
+        ['Tor', 'Tor'],
+        ['More by This Developer', 'Tor Labs'],
+    ])('reads the developer link "%s" as the developer %s', async (linkText, developer) => {
+        const app = { '@type': 'SoftwareApplication', name: 'Ridge', author: { name: 'Tor Labs' } };
+
+        const page = await extractTestPage({
+            head: title + createJsonLd(app),
+            body: `<h1>Ridge</h1><a href="/developer/tor">${linkText}</a>`,
+        });
+
+        expect(page.developer).toBe(developer);
+    });
 });
 
 describe('community', () => {

@@ -12,6 +12,9 @@ export const LIMITS = {
     renderTimeoutMs: 15_000,
     coverByteCount: 15 * MEGABYTE,
     importByteCount: 100 * MEGABYTE,
+    importRowCount: 500_000,
+    /** The characters that can be typed for a title. */
+    titleLength: 1000,
     /** The characters that can be typed for a topic name or a tag. */
     labelLength: 60,
     automaticTagCount: 6,

@@ -1,6 +1,7 @@
 export type ImportErrorCode =
     | 'emptyFile'
     | 'fileTooLarge'
+    | 'tooManyRows'
     | 'unknownFormat'
     | 'spreadsheetFile'
     | 'invalidEncoding'

@@ -1,3 +1,4 @@
+import { assertImportByteCount } from '@/lib/import-export/import-limits';
 import { yieldWhenDue } from '@/utils/time-slicing';
 
 /** Yields the lines of a text that arrives in chunks, without their `\n`. */
@@ -9,6 +10,7 @@ export async function* splitLines(
         const lines = chunk.split('\n');
         lines[0] = unfinishedLine + lines[0];
         unfinishedLine = lines.pop() ?? '';
+        assertImportByteCount(unfinishedLine.length);
         for (const line of lines) {
             yield line;
             await yieldWhenDue();

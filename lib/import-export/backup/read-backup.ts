@@ -1,5 +1,7 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
+import sumBy from 'lodash/sumBy';
 import { ImportError } from '@/lib/import-export/import-error';
+import { assertImportRowCount } from '@/lib/import-export/import-limits';
 import type { RowIssue } from '@/lib/import-export/import-record';
 import { splitLines } from '@/lib/import-export/text-lines';
 import { readEntryChunks } from '@/lib/import-export/zip/zip-entry-chunks';
@@ -12,6 +14,7 @@ import {
 import type { FileStore } from '@/services/file-store';
 import type { CompleteItem, TopicRecord } from '@/stores/db/export-queries';
 import { type ContentBlock, contentBlockSchema } from '@/utils/content-blocks';
+import { LIMITS } from '@/utils/limits';
 import { yieldWhenDue } from '@/utils/time-slicing';
 import {
     BACKUP_VERSION,
@@ -22,6 +25,9 @@ import {
     TOPICS_ENTRY,
     topicSchema,
 } from './backup-format';
+
+/** Text compresses to about a tenth and media not at all; a ZIP bomb to a thousandth. */
+const MAX_COMPRESSION_RATIO = 100;
 
 export interface BackupRow {
     rowNumber: number;
@@ -66,6 +72,14 @@ async function readEntries(fileStore: FileStore, path: string): Promise<Map<stri
     }
 }
 
+/** A backup has no size limit, so its unzipped size is bounded by the size of the file. */
+function assertPlausibleSize(entries: Iterable<ZipEntry>, fileByteCount: number): void {
+    const byteCount = sumBy([...entries], 'byteCount');
+    if (byteCount <= Math.max(LIMITS.importByteCount, fileByteCount * MAX_COMPRESSION_RATIO))
+        return;
+    throw createDamageError(`its ${fileByteCount} bytes would expand to ${byteCount} bytes`);
+}
+
 /** Returns `null` when the file at `path` is not a backup. Rejects one of a newer version. */
 export async function findBackup(fileStore: FileStore, path: string): Promise<Backup | null> {
     const entries = await readEntries(fileStore, path);
@@ -74,6 +88,7 @@ export async function findBackup(fileStore: FileStore, path: string): Promise<Ba
         (name) => name === MANIFEST_ENTRY || name.endsWith(`/${MANIFEST_ENTRY}`)
     );
     if (!manifestName) return null;
+    assertPlausibleSize(entries.values(), (await fileStore.getByteCount(path)) ?? 0);
     const directory = manifestName.slice(0, -MANIFEST_ENTRY.length);
 
     async function* readFile(entryName: string): AsyncGenerator<Uint8Array> {
@@ -111,6 +126,7 @@ export async function findBackup(fileStore: FileStore, path: string): Promise<Ba
             let rowNumber = 0;
             for await (const line of splitLines(readText(ITEMS_ENTRY))) {
                 rowNumber++;
+                assertImportRowCount(skippedRows.length);
                 if (line.trim() === '') continue;
                 const item = await parseItem(line);
                 if (item) yield { rowNumber, item };

@@ -54,7 +54,10 @@ export function ImportFailureStep({ failure, addedCount }: ImportStep<'failed'>)
                 icon={TriangleAlert}
                 tone="failure"
                 title={t(`failures.${failure}.title`)}
-                message={t(`failures.${failure}.message`, { megabytes: LIMIT_MEGABYTES })}
+                message={t(`failures.${failure}.message`, {
+                    megabytes: LIMIT_MEGABYTES,
+                    rowCount: LIMITS.importRowCount,
+                })}
             />
             {addedCount > 0 && (
                 <CountSection rows={[{ title: t('counts.addedSoFar'), count: addedCount }]} />

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { ImportError } from '@/lib/import-export/import-error';
+import { assertImportByteCount } from '@/lib/import-export/import-limits';
 import type { DateOrder } from '@/lib/import-export/parsing/dates';
-import { assertImportByteCount } from '@/lib/import-export/parsing/parse-archive';
 import { deleteReservedFiles, reserveTransferDirectory } from '@/lib/import-export/reserved-files';
 import type { TransferContext } from '@/lib/import-export/transfer-context';
 import type { PickedFile } from '@/services/file-picker';

@@ -1,4 +1,5 @@
 import { Parser } from 'htmlparser2';
+import { assertImportRowCount } from '@/lib/import-export/import-limits';
 import type { ImportSource, SourceRow, SourceRows } from '@/lib/import-export/import-record';
 import { yieldWhenDue } from '@/utils/time-slicing';
 import type { TextChunks } from './decode-text';
@@ -106,6 +107,7 @@ export async function parseBookmarkHtml(
     });
     for (const chunk of chunks) {
         parser.write(chunk);
+        assertImportRowCount(rows.length);
         await yieldWhenDue();
     }
     parser.end();

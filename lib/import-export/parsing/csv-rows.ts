@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { assertImportRowCount } from '@/lib/import-export/import-limits';
 import { LIMITS } from '@/utils/limits';
 import { yieldWhenDue } from '@/utils/time-slicing';
 import type { TextChunks } from './decode-text';
@@ -11,6 +12,8 @@ export interface CsvRow {
 
 /** A quoted cell that is still open after this many characters has lost its closing quote. */
 const MAX_ROW_LENGTH = 4 * LIMITS.textByteCount;
+/** The header, and the empty row after the last line break. */
+const UNCOUNTED_ROW_COUNT = 2;
 
 /** Appends rows up to the first that is unfinished or malformed, and returns the text from there. */
 function consumeRows(text: string, delimiter: string, isFinal: boolean, rows: CsvRow[]) {
@@ -45,6 +48,7 @@ export async function parseCsvRows(chunks: TextChunks, delimiter: string): Promi
             result = consumeRows(nextLines, delimiter, isFinal, rows);
         }
         pendingText = result.remainder;
+        assertImportRowCount(rows.length - UNCOUNTED_ROW_COUNT);
         await yieldWhenDue();
     }
     return rows;

@@ -1,9 +1,9 @@
 import { ImportError } from '@/lib/import-export/import-error';
+import { assertImportByteCount, assertImportRowCount } from '@/lib/import-export/import-limits';
 import type { SourceRow, SourceRows } from '@/lib/import-export/import-record';
 import { readEntryChunks } from '@/lib/import-export/zip/zip-entry-chunks';
 import type { ZipEntry } from '@/lib/import-export/zip/zip-reader';
 import type { FileReader } from '@/services/file-store';
-import { LIMITS } from '@/utils/limits';
 import { decodeText, type TextChunks } from './decode-text';
 import { parseText } from './parse-text';
 
@@ -23,14 +23,6 @@ const EXPORT_FILE_PATTERNS = [
 const SPREADSHEET_ENTRY_NAMES = ['xl/workbook.xml', 'content.xml', 'Index/Document.iwa'];
 const HIDDEN_ENTRY_PATTERN = /(^|\/)(\.[^./]|__MACOSX\/)/;
 
-export function assertImportByteCount(byteCount: number): void {
-    if (byteCount <= LIMITS.importByteCount) return;
-    throw new ImportError(
-        'fileTooLarge',
-        `The export holds ${byteCount} bytes; the limit is ${LIMITS.importByteCount} bytes.`
-    );
-}
-
 function selectExportEntries(entries: ReadonlyMap<string, ZipEntry>): ZipEntry[] {
     if (SPREADSHEET_ENTRY_NAMES.some((name) => entries.has(name))) {
         throw new ImportError('spreadsheetFile', 'The file is a spreadsheet. Save it as CSV.');
@@ -48,8 +40,14 @@ export async function parseArchive(
     reader: FileReader,
     entries: ReadonlyMap<string, ZipEntry>
 ): Promise<SourceRows> {
-    const readText = (entry: ZipEntry): Promise<TextChunks> =>
-        decodeText(readEntryChunks(reader, entry));
+    let readByteCount = 0;
+
+    function readText(entry: ZipEntry): Promise<TextChunks> {
+        // Any number of rows can name one entry.
+        readByteCount += entry.byteCount;
+        assertImportByteCount(readByteCount);
+        return decodeText(readEntryChunks(reader, entry));
+    }
 
     async function readOptionalText(name: string): Promise<string | undefined> {
         const entry = entries.get(name);
@@ -73,6 +71,7 @@ export async function parseArchive(
             if (exportEntries.length > 1) row.fileName = entry.name;
             result.rows.push(row);
         }
+        assertImportRowCount(result.rows.length);
     }
     if (result) return result;
     throw new ImportError('unknownFormat', 'The ZIP archive holds no HTML, CSV or JSON export.');

@@ -1,11 +1,12 @@
 import { ImportError } from '@/lib/import-export/import-error';
+import { assertImportByteCount } from '@/lib/import-export/import-limits';
 import type { ImportSource } from '@/lib/import-export/import-record';
 import { isZipArchive, listZipEntries } from '@/lib/import-export/zip/zip-reader';
 import type { FileStore } from '@/services/file-store';
 import { readChunks } from '@/utils/file-chunks';
 import type { DateOrder } from './dates';
 import { decodeText } from './decode-text';
-import { assertImportByteCount, parseArchive } from './parse-archive';
+import { parseArchive } from './parse-archive';
 import { parseText } from './parse-text';
 import { type ValidatedRows, validateRows } from './validate-rows';
 

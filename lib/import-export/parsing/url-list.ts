@@ -1,4 +1,5 @@
 import { find as findLinks } from 'linkifyjs';
+import { assertImportRowCount } from '@/lib/import-export/import-limits';
 import type { SourceRecord, SourceRow, SourceRows } from '@/lib/import-export/import-record';
 import { splitLines } from '@/lib/import-export/text-lines';
 import type { TextChunks } from './decode-text';
@@ -29,6 +30,7 @@ export async function parseUrlList(chunks: TextChunks): Promise<SourceRows> {
     let rowNumber = 0;
     for await (const line of splitLines(chunks)) {
         rowNumber++;
+        assertImportRowCount(Math.max(rowNumber, rows.length + 1));
         if (line.trim() === '') continue;
         rows.push(...mapLine(line.trim()).map((record) => ({ rowNumber, ...record })));
     }

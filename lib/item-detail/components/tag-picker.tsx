@@ -14,9 +14,9 @@ import { useTagEdits } from '@/lib/item-detail/hooks/use-tag-edits';
 import type { Item } from '@/stores/db/item-types';
 import { getTagCounts } from '@/stores/db/label-queries';
 import { cleanLabel, getLabelKey } from '@/utils/label-key';
+import { LIMITS } from '@/utils/limits';
 
 const SUGGESTION_COUNT = 40;
-const MAX_TYPED_LENGTH = 60;
 const TAG_SEPARATOR = /[,，、]/;
 
 /** The content of the tag sheet. It stays open, so that several tags can be added in a row. */
@@ -67,7 +67,7 @@ export function TagPicker({ item }: { item: Item }): ReactElement {
                 placeholder={t('tags.searchPlaceholder')}
                 enterKeyHint="done"
                 submitBehavior={text === '' ? 'blurAndSubmit' : 'submit'}
-                maxLength={MAX_TYPED_LENGTH}
+                maxLength={LIMITS.labelLength}
                 className="mx-5 mb-2"
                 onChangeText={setText}
                 onSubmitEditing={() => addAndClear(typedLabels)}

@@ -6,10 +6,9 @@ import { useThemeColors } from '@/hooks/use-theme-colors';
 import { useTextDraft } from '@/lib/item-detail/hooks/use-text-draft';
 import { setItemTitle } from '@/stores/db/item-edits';
 import type { Item } from '@/stores/db/item-types';
+import { LIMITS } from '@/utils/limits';
 import { DraftInput } from './draft-input';
 import { SaveFailureNotice } from './save-failure-notice';
-
-const MAX_TITLE_LENGTH = 1000;
 
 export function TitleField({ item }: { item: Item }): ReactElement {
     const { t } = useTranslation('item-detail');
@@ -35,7 +34,7 @@ export function TitleField({ item }: { item: Item }): ReactElement {
                         : t('title.placeholder')
                 }
                 placeholderTextColor={hasDefaultHeading ? colors.foreground : colors.muted}
-                maxLength={Math.max(MAX_TITLE_LENGTH, item.title.length)}
+                maxLength={Math.max(LIMITS.titleLength, item.title.length)}
                 enterKeyHint="done"
                 submitBehavior="blurAndSubmit"
                 className="-my-2 py-2 font-bold text-title tracking-[-0.4px]"

@@ -45,6 +45,15 @@ export const scenes: Scene[] = [
         },
     },
     {
+        name: 'corrupt-database',
+        expectedErrors: [/SQLITE_CORRUPT/],
+        async arrange(page) {
+            await executeScript(page, "UPDATE item_search_data SET block = x'ff' WHERE id > 10");
+            await page.getByRole('searchbox').fill('green tea');
+            await page.getByText('Your library is damaged').waitFor();
+        },
+    },
+    {
         name: 'unexpected-error',
         library: 'empty',
         expectedErrors: [/no such table/],

@@ -6,45 +6,34 @@ import type { CloudFile } from '@/services/sync-store';
 import type { Store } from '@/stores/db/store';
 import {
     enqueueFileRecords,
+    type FileCondition,
+    findFileNames,
     forgetFiles,
-    getUploadedFiles,
-    type UploadedFile,
 } from '@/stores/db/sync/change-files';
 import { enqueueRecords } from '@/stores/db/sync/pending-records';
 import { getReplicaId } from '@/stores/db/sync/replica';
 import { getFileNamePrefix } from './change-file';
-import { FULL_FILE_BYTE_COUNT } from './push-changes';
 import { assertAccountAvailable, type SyncSession } from './sync-session';
 
 export const MAX_SMALL_FILE_COUNT = 32;
-const SMALL_FILE_BYTE_COUNT = FULL_FILE_BYTE_COUNT / 4;
 
-async function getOwnFiles(store: Store): Promise<UploadedFile[]> {
-    return getUploadedFiles(store, getFileNamePrefix(await getReplicaId(store)));
+async function findOwnFiles(store: Store, condition: FileCondition): Promise<string[]> {
+    return findFileNames(store, getFileNamePrefix(await getReplicaId(store)), condition);
 }
 
-function isSmall(file: UploadedFile): boolean {
-    return file.byteCount < SMALL_FILE_BYTE_COUNT;
-}
-
-/** Queues the records of own files that hold purged content, are mostly outdated, or are many and small. */
+/** Queues the records of the own files that are outdated, or small and many. */
 export async function enqueueSnapshot(store: Store): Promise<void> {
-    const files = (await getOwnFiles(store)).filter((file) => file.currentCount > 0);
-    if (files.length === 0) {
+    if ((await findOwnFiles(store, 'current')).length === 0) {
         // Every device keeps one file, so that only an emptied cloud lacks all the files it knows.
         return store.write((transaction) =>
             enqueueRecords(transaction, 'entitlement', ['entitlement'])
         );
     }
-    const hasManySmallFiles = files.filter(isSmall).length > MAX_SMALL_FILE_COUNT;
-    const replacedNames = files
-        .filter(
-            (file) =>
-                file.hasPurgedContent ||
-                file.currentCount < file.recordCount / 2 ||
-                (hasManySmallFiles && isSmall(file))
-        )
-        .map((file) => file.name);
+    const smallNames = await findOwnFiles(store, 'small');
+    const replacedNames = [
+        ...(await findOwnFiles(store, 'outdated')),
+        ...(smallNames.length > MAX_SMALL_FILE_COUNT ? smallNames : []),
+    ];
     if (replacedNames.length === 0) return;
     await store.write((transaction) => enqueueFileRecords(transaction, replacedNames));
 }
@@ -58,17 +47,17 @@ export async function deleteReplacedFiles(
     listFiles: () => Promise<CloudFile[]>
 ): Promise<void> {
     const { services, store } = session;
-    const files = await getOwnFiles(store);
-    const replacedFiles = files.filter((file) => file.currentCount === 0);
-    if (replacedFiles.length === 0) return;
+    const replacedNames = await findOwnFiles(store, 'replaced');
+    if (replacedNames.length === 0) return;
 
     const listing = await listFiles();
     const uploadedNames = new Set(
         listing.filter((file) => file.isUploaded).map((file) => file.name)
     );
-    if (files.some((file) => file.currentCount > 0 && !uploadedNames.has(file.name))) return;
+    const currentNames = await findOwnFiles(store, 'current');
+    if (!currentNames.every((name) => uploadedNames.has(name))) return;
     await assertAccountAvailable(session);
-    for (const { name } of replacedFiles) {
+    for (const name of replacedNames) {
         await services.syncStore.deleteChangeFile(name);
         await store.write((transaction) => forgetFiles(transaction, [name]));
     }

@@ -9,9 +9,13 @@ import {
     requeueUploads,
     rescheduleTransfer,
 } from '@/stores/db/sync/media-queue';
-import { SyncStoreError } from '@/utils/sync-store-error';
 import { yieldWhenDue } from '@/utils/time-slicing';
-import { assertAccountAvailable, assertSyncEnabled, type SyncSession } from './sync-session';
+import {
+    assertAccountAvailable,
+    assertSyncEnabled,
+    isCloudFullError,
+    type SyncSession,
+} from './sync-session';
 import { LAST_MEDIA_CHECK_TIME, USES_MOBILE_DATA } from './sync-settings';
 
 const MEDIA_CHECK_INTERVAL_MS = 6 * 60 * 60 * 1000;
@@ -100,7 +104,7 @@ async function runTransfer(session: SyncSession, transfer: MediaTransfer): Promi
         }
     } catch (error) {
         // A file that fails every time must not stay ahead of the others.
-        await postponeTransfer(session, transfer);
+        if (!isCloudFullError(error)) await postponeTransfer(session, transfer);
         throw error;
     }
     await store.write((transaction) => finishTransfer(transaction, transfer));
@@ -129,7 +133,7 @@ export async function transferMedia(
 ): Promise<number> {
     if (await isMediaTransferAllowed(session)) await checkCloudMediaWhenDue(session);
     let transferredCount = 0;
-    let storageFullError: SyncStoreError | undefined;
+    let storageFullError: unknown;
     while (await isMediaTransferAllowed(session)) {
         const transfers = await getNextTransfers(session, !storageFullError);
         if (transfers.length === 0) break;
@@ -142,10 +146,7 @@ export async function transferMedia(
         for (const result of results) {
             if (result.status === 'fulfilled') {
                 transferredCount += Number(result.value);
-            } else if (
-                result.reason instanceof SyncStoreError &&
-                result.reason.reason === 'storageFull'
-            ) {
+            } else if (isCloudFullError(result.reason)) {
                 storageFullError = result.reason;
             } else {
                 throw result.reason;

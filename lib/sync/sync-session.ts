@@ -42,6 +42,10 @@ export class OtherAccountError extends Error {
     }
 }
 
+export function isCloudFullError(error: unknown): boolean {
+    return error instanceof SyncStoreError && error.reason === 'storageFull';
+}
+
 export async function assertSyncEnabled({ store, signal }: SyncSession): Promise<void> {
     if (signal?.aborted || !(await getDeviceState(store, IS_SYNC_ENABLED))) {
         throw new SyncStoppedError();

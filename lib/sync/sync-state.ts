@@ -1,7 +1,12 @@
 import { logError } from '@/utils/log-error';
 import { isStorageFullError } from '@/utils/storage-full-error';
 import { SyncStoreError } from '@/utils/sync-store-error';
-import { OtherAccountError, type SyncProgress, SyncStoppedError } from './sync-session';
+import {
+    isCloudFullError,
+    OtherAccountError,
+    type SyncProgress,
+    SyncStoppedError,
+} from './sync-session';
 
 export type SyncProblem =
     | { type: 'unavailable' | 'signedOut' | 'cloudFull' | 'deviceFull' | 'newerFormat' | 'failed' }
@@ -33,8 +38,7 @@ export function getSyncProblem(error: unknown): SyncProblem | null {
     if (error instanceof SyncStoppedError) return null;
     if (error instanceof OtherAccountError)
         return { type: 'otherAccount', accountId: error.accountId };
-    if (error instanceof SyncStoreError && error.reason === 'storageFull')
-        return { type: 'cloudFull' };
+    if (isCloudFullError(error)) return { type: 'cloudFull' };
     if (isStorageFullError(error)) return { type: 'deviceFull' };
     if (error instanceof SyncStoreError) {
         return { type: error.reason === 'signedOut' ? 'signedOut' : 'unavailable' };

@@ -11,6 +11,7 @@ import {
     openDevicePair,
     type SyncDevice,
 } from '@/test/sync-device';
+import { SyncStoreError } from '@/utils/sync-store-error';
 
 async function startController({ services, store }: SyncDevice) {
     const controller = startSyncController(services, store);
@@ -155,6 +156,18 @@ test('still downloads items and files when the cloud is full', async () => {
     await controller.syncNow();
 
     expect(await hasFile(tablet, localPath)).toBe(true);
+});
+
+test('keeps reporting a full cloud while a media file does not fit', async () => {
+    const { tablet, syncStore, controller, advanceTime } = await startTablet();
+    jest.spyOn(syncStore, 'uploadMediaFile').mockRejectedValue(
+        new SyncStoreError('storageFull', 'Full')
+    );
+    await insertTestPhoto(tablet);
+
+    for (let minute = 0; minute < 7; minute++) await advanceTime(SYNC_INTERVAL_MS);
+
+    expect(controller.getState()).toMatchObject({ mediaProblem: { type: 'cloudFull' } });
 });
 
 test('an attachment that arrives after its item is downloaded and announced by itself', async () => {

@@ -13,6 +13,7 @@ export function useSyncState(): SyncState {
 
 /** Returns the signed-in account while sync is paused because it is not the library's own. */
 export function useOtherAccountId(): string | null {
-    const { changesProblem } = useSyncState();
-    return changesProblem?.type === 'otherAccount' ? changesProblem.accountId : null;
+    const { changesProblem, mediaProblem } = useSyncState();
+    const problem = changesProblem ?? mediaProblem;
+    return problem?.type === 'otherAccount' ? problem.accountId : null;
 }

@@ -2,7 +2,6 @@
  * The change files that this device has applied or uploaded, and the records in its uploads. A
  * record in a file is current until this device uploads the same record again.
  */
-import { selectObjects } from '@/stores/db/item-queries';
 import {
     IN_JSON_ARRAY,
     insertRows,
@@ -12,13 +11,7 @@ import {
 } from '@/stores/db/transaction';
 import { dequeueRecords, enqueueSelectedRecords, type PendingRecord } from './pending-records';
 
-export interface UploadedFile {
-    name: string;
-    byteCount: number;
-    recordCount: number;
-    currentCount: number;
-    hasPurgedContent: 0 | 1;
-}
+const SMALL_FILE_BYTE_COUNT = 256 * 1024;
 
 export function getKnownFileNames(reader: RowReader): Promise<string[]> {
     return selectValues(reader, 'SELECT name AS value FROM change_files');
@@ -29,13 +22,27 @@ export function getUnconfirmedFileNames(reader: RowReader): Promise<string[]> {
     return selectValues(reader, 'SELECT name AS value FROM change_files WHERE is_confirmed = 0');
 }
 
-/** Returns the known files whose name starts with `namePrefix`. */
-export function getUploadedFiles(reader: RowReader, namePrefix: string): Promise<UploadedFile[]> {
-    return selectObjects(
+const FILE_CONDITIONS = {
+    /** Holds a record that no later upload has superseded. */
+    current: 'current_count > 0',
+    replaced: 'current_count = 0',
+    small: `current_count > 0 AND byte_count < ${SMALL_FILE_BYTE_COUNT}`,
+    /** Holds purged content, or more superseded records than current ones. */
+    outdated: 'current_count > 0 AND (has_purged_content OR current_count * 2 < record_count)',
+};
+
+export type FileCondition = keyof typeof FILE_CONDITIONS;
+
+/** Returns the known files that meet `condition` and whose name starts with `namePrefix`. */
+export function findFileNames(
+    reader: RowReader,
+    namePrefix: string,
+    condition: FileCondition
+): Promise<string[]> {
+    return selectValues(
         reader,
-        `SELECT json_object('name', name, 'byteCount', byte_count, 'recordCount', record_count,
-            'currentCount', current_count, 'hasPurgedContent', has_purged_content) AS json
-         FROM change_files WHERE instr(name, ?) = 1`,
+        `SELECT name AS value FROM change_files
+         WHERE ${FILE_CONDITIONS[condition]} AND instr(name, ?) = 1`,
         [namePrefix]
     );
 }

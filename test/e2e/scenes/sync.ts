@@ -30,7 +30,7 @@ export const scenes: Scene[] = [
     createSectionScene('synced', /^Last synced/),
     createSectionScene('unavailable', /when the connection is back/, { cloud: 'unreachable' }),
     createSectionScene('signed-out', /sign in to iCloud/, { cloud: 'signedOut' }),
-    createSectionScene('connect', /^Connect to keep/, { cloud: 'signedOut', platform: 'android' }),
+    createSectionScene('connect', /^Connect to keep/, { cloud: 'signedOut', os: 'android' }),
     createSectionScene('cloud-full', /^Free up space/, { cloud: 'storageFull' }),
     createSectionScene('waiting-for-wifi', /waiting for Wi-Fi/, { network: 'metered' }),
     {

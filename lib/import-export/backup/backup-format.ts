@@ -15,7 +15,7 @@ export const ITEMS_ENTRY = 'items.jsonl';
 
 export const manifestSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int() });
 
-const id = z.string().regex(/^[\w-]{1,64}$/);
+const id = z.string().regex(/^\w[\w-]{0,63}$/);
 /** A restore builds its paths from the item's id and this pattern's last segment only. */
 const mediaPath = z.string().regex(/^(\w[\w.-]{0,127}\/){1,4}\w[\w.-]{0,127}$/);
 const text = z.string().nullable();

@@ -10,7 +10,7 @@ import { CLOCK_VALUE_PATTERN } from '@/stores/db/hybrid-clock';
 
 /** Ids and file names become path segments, so none can hold a separator or start with a dot. */
 const id = z.string().regex(/^\w[\w-]{0,63}$/);
-const fileName = z.string().regex(/^\w[\w.-]{0,99}$/);
+const fileName = z.string().regex(/^\w[\w.-]{0,127}$/);
 
 const clock = z.string().regex(CLOCK_VALUE_PATTERN);
 const source = z.enum(['auto', 'user']);

@@ -60,6 +60,9 @@ export const framePageRenderer: PageRenderer = {
             signal,
         });
         if (status >= 400) throw new Error(`${url} returned status ${status}.`);
-        return { html: await runInlineScripts(decodePage(bytes, contentType), signal), finalUrl };
+        return {
+            html: await runInlineScripts(await decodePage(bytes, contentType), signal),
+            finalUrl,
+        };
     },
 };

@@ -25,7 +25,7 @@ export async function* readDatasetPages(directory: string): AsyncGenerator<Datas
         yield {
             id,
             url,
-            html: decodePage(bytes.subarray(0, LIMITS.pageByteCount), contentType ?? null),
+            html: await decodePage(bytes.subarray(0, LIMITS.pageByteCount), contentType ?? null),
         };
     }
 }

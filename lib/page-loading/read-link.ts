@@ -21,7 +21,7 @@ async function readSharedPage(
     const path = getSharedPageHtmlPath(itemId);
     if (!(await fileStore.getByteCount(path))) return null;
     const bytes = (await fileStore.readBytes(path)).subarray(0, LIMITS.pageByteCount);
-    const result = await readHtml(decodePage(bytes, 'text/html; charset=utf-8'), url);
+    const result = await readHtml(await decodePage(bytes, 'text/html; charset=utf-8'), url);
     // Safari has already run the page's scripts.
     return result.status === 'read' ? { ...result.page, isRenderable: false } : null;
 }

@@ -30,14 +30,14 @@ export async function readResponse(response: ResourceResponse | null): Promise<P
     if (isPdf || !HTML_TYPES.includes(getMimeType(response))) {
         return { status: 'read', page: await readFile(response) };
     }
-    return readHtml(decodePage(bytes, contentType), finalUrl);
+    return readHtml(await decodePage(bytes, contentType), finalUrl);
 }
 
 async function readFile(response: ResourceResponse): Promise<LinkedPage> {
     const { bytes, contentType, finalUrl } = response;
     const mimeType = getMimeType(response);
     const fileName = parseWebUrl(finalUrl)?.path.split('/').at(-1) ?? '';
-    const text = mimeType === 'text/plain' ? decodePage(bytes, contentType).trim() : '';
+    const text = mimeType === 'text/plain' ? (await decodePage(bytes, contentType)).trim() : '';
     return {
         ...EMPTY_PAGE,
         fallbackTitle: createTitleFromSegment(fileName.replace(/\.[a-z][a-z\d]{1,3}$/i, '')),

@@ -1,14 +1,21 @@
 import { insertItems, type NewItem } from '@/stores/db/insert-items';
+import { indexStaleItems } from '@/stores/db/search-index';
 import type { Store } from '@/stores/db/store';
+import type { Transaction } from '@/stores/db/transaction';
 import { GRID_THUMBNAIL_BOUNDS } from '@/utils/media-paths';
 import { type GeneratorOptions, generateItems, getSharedCover } from './generate-items';
 import { PICTURE_NAMES } from './pictures/pictures';
 import type { PictureServices } from './write-sample-library';
 
-/** The store indexes a write of this size at once, so the library is searchable when it is done. */
 const BATCH_SIZE = 250;
 
-/** Adds generated items to `store`. The picture files that they name are written separately. */
+async function finishIndexing(transaction: Transaction): Promise<void> {
+    let indexedCount: number;
+    do indexedCount = await indexStaleItems(transaction);
+    while (indexedCount > 0);
+}
+
+/** Adds and indexes generated items. The picture files that they name are written separately. */
 export async function writeGeneratedLibrary(
     store: Store,
     options: GeneratorOptions,
@@ -21,6 +28,7 @@ export async function writeGeneratedLibrary(
         generatedCount += 1;
         if (batch.length < BATCH_SIZE && generatedCount < options.itemCount) continue;
         await store.write((transaction) => insertItems(transaction, batch.splice(0)));
+        await store.write(finishIndexing);
         onProgress?.(generatedCount);
     }
 }

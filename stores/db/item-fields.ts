@@ -49,16 +49,19 @@ async function updateItemColumns<Group extends FieldGroup>(
     if (itemIds.length === 0) return;
     const { table, scopes } = FIELD_GROUP_RULES[group];
     const fields = Object.entries<SqlValue>(FIELD_GROUP_SCHEMAS[group].parse(values));
+    if (table === 'items') fields.push(['updatedAt', transaction.time]);
     const assignments = fields.map(([name]) => `${snakeCase(name)} = ?`);
     const itemIdsJson = JSON.stringify(itemIds);
     await transaction.runStatement(
         `UPDATE ${table} SET ${assignments.join(', ')} WHERE ${ID_COLUMNS[table]} ${IN_JSON_ARRAY}`,
         [...fields.map(([, value]) => value), itemIdsJson]
     );
-    await transaction.runStatement(`UPDATE items SET updated_at = ? WHERE id ${IN_JSON_ARRAY}`, [
-        transaction.time,
-        itemIdsJson,
-    ]);
+    if (table !== 'items') {
+        await transaction.runStatement(
+            `UPDATE items SET updated_at = ? WHERE id ${IN_JSON_ARRAY}`,
+            [transaction.time, itemIdsJson]
+        );
+    }
     transaction.reportChange(scopes, itemIds);
 }
 

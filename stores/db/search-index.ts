@@ -3,11 +3,19 @@ import { splitText } from '@/utils/split-text';
 import { createIndexText, splitIntoTokens } from '@/utils/text-folding';
 import { yieldWhenDue } from '@/utils/time-slicing';
 import { getUrlHost } from '@/utils/url-host';
-import { IN_JSON_ARRAY, insertRows, type Transaction } from './transaction';
+import {
+    IN_JSON_ARRAY,
+    insertRows,
+    type RowReader,
+    selectValues,
+    type Transaction,
+} from './transaction';
 
-/** A write that changes more items than this leaves their search rows to `indexStaleItems`. */
-const MAX_IMMEDIATE_ITEM_COUNT = 250;
+/** A write of several items that exceeds one of these leaves their rows to `indexStaleItems`. */
+const IMMEDIATE_LIMITS = { itemCount: 250, textByteCount: 512 * 1024 };
 const BATCH_ITEM_COUNT = 50;
+/** Reads wait for a batch, and SQLite indexes about one article a millisecond. */
+const STALE_BATCH_ITEM_COUNT = 25;
 const FOLDED_CHUNK_LENGTH = 8192;
 
 interface SearchDocument {
@@ -61,12 +69,26 @@ async function indexItems(transaction: Transaction, itemIds: readonly string[]):
     await insertRows(transaction, 'INSERT OR REPLACE INTO item_search', rows);
 }
 
-/** Rewrites the search rows of `itemIds`, or marks them as stale when they are many. */
+async function canIndexImmediately(
+    reader: RowReader,
+    itemIds: readonly string[]
+): Promise<boolean> {
+    if (itemIds.length <= 1) return true;
+    if (itemIds.length > IMMEDIATE_LIMITS.itemCount) return false;
+    const [textByteCount = 0] = await selectValues<number>(
+        reader,
+        `SELECT total(octet_length(body_text)) AS value FROM item_texts WHERE item_id ${IN_JSON_ARRAY}`,
+        [JSON.stringify(itemIds)]
+    );
+    return textByteCount <= IMMEDIATE_LIMITS.textByteCount;
+}
+
+/** Rewrites the search rows of `itemIds`, or marks them as stale when that would take long. */
 export async function updateSearchIndex(
     transaction: Transaction,
     itemIds: readonly string[]
 ): Promise<void> {
-    if (itemIds.length <= MAX_IMMEDIATE_ITEM_COUNT) {
+    if (await canIndexImmediately(transaction, itemIds)) {
         for (const batch of chunk(itemIds, BATCH_ITEM_COUNT)) await indexItems(transaction, batch);
         return;
     }
@@ -81,7 +103,7 @@ export async function updateSearchIndex(
 export async function indexStaleItems(transaction: Transaction): Promise<number> {
     const rows = await transaction.getRows<{ itemId: string }>(
         `DELETE FROM stale_search_rows
-         WHERE item_id IN (SELECT item_id FROM stale_search_rows LIMIT ${BATCH_ITEM_COUNT})
+         WHERE item_id IN (SELECT item_id FROM stale_search_rows LIMIT ${STALE_BATCH_ITEM_COUNT})
          RETURNING item_id AS itemId`
     );
     if (rows.length === 0) return 0;

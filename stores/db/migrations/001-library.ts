@@ -278,7 +278,8 @@ CREATE TABLE media_files (
     retry_time INTEGER NOT NULL DEFAULT 0
 );
 CREATE INDEX media_files_by_item ON media_files (item_id);
-CREATE INDEX queued_media_files ON media_files (state, is_original, retry_time, saved_at DESC)
+CREATE INDEX queued_media_files
+    ON media_files (state, is_original, retry_time, saved_at DESC, item_id)
     WHERE state <> 'synced' AND item_id IS NOT NULL;
 
 CREATE TABLE imported_inbox_entries (entry_id TEXT PRIMARY KEY) WITHOUT ROWID;

@@ -5,6 +5,7 @@ import { getKeyboardShortcutsModule } from '@/modules/keyboard-shortcuts/keyboar
 import { getLanguageModelModule } from '@/modules/language-model/language-model-module';
 import type { Services } from '@/services/services';
 import { systemClock } from '@/utils/system-clock';
+import { setTimeSlicingEnabled } from '@/utils/time-slicing';
 import { createAppLifecycle } from './app-lifecycle';
 import { createBilling } from './billing/billing';
 import { createDatabaseFile } from './database-file';
@@ -28,8 +29,12 @@ import { createWindowManager } from './window-manager';
 /** Returns the real services. Call it once per process. */
 export function createPlatformServices(): Services {
     const fileStore = createFileStore(Paths.document);
+    const appLifecycle = createAppLifecycle();
+    setTimeSlicingEnabled(appLifecycle.isForeground());
+    appLifecycle.subscribe(setTimeSlicingEnabled);
+
     return {
-        appLifecycle: createAppLifecycle(),
+        appLifecycle,
         billing: createBilling(systemClock),
         clock: systemClock,
         databaseFile: createDatabaseFile(fileStore),

@@ -111,6 +111,7 @@ const config: ExpoConfig = {
         'expo-sqlite',
         'expo-status-bar',
         'expo-video',
+        './plugins/with-background-launch.ts',
         './plugins/with-backup-rules.ts',
         ['./plugins/with-known-regions.ts', LANGUAGE_TAGS],
         './plugins/with-multiple-windows.ts',

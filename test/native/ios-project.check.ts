@@ -110,6 +110,12 @@ describe('the app', () => {
         });
     });
 
+    test('starts React Native in a launch without a scene', () => {
+        expect(project.readFile('ios/Bowerbird/AppDelegate.swift')).toContain(
+            'factory.rootViewFactory.initializeReactHost('
+        );
+    });
+
     test('declares no unused permission', () => {
         const keys = Object.keys(readPlist('ios/Bowerbird/Info.plist'));
 

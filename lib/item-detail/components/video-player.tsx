@@ -26,7 +26,9 @@ function FilePlayer({ path }: { path: string }): ReactElement {
     const { fileStore } = useServices();
     const player = useVideoPlayer(fileStore.getUri(path));
     const { status } = useEvent(player, 'statusChange', { status: player.status });
-    useEffect(() => player.play(), [player]);
+    useEffect(() => {
+        player.play();
+    }, [player]);
 
     if (status === 'error')
         return <VideoMessage icon={VideoOff} message={t('media.videoFailed')} />;

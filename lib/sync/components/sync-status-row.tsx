@@ -39,7 +39,7 @@ function StatusAction({ statusType }: { statusType: SyncStatusType }): ReactElem
             label={label}
             variant="link"
             size="small"
-            labelClassName="text-end font-sans text-list"
+            labelClassName="text-right font-sans text-list"
             onPress={() => runAction(run, { isAllowedWhenLocked: true })}
         />
     );

@@ -4,6 +4,7 @@ import { writeInboxEntry } from '@/lib/capture/write-inbox-entry';
 import { getItemIds } from '@/stores/db/item-lists';
 import { addCleanup } from '@/test/cleanup';
 import { createTestServices } from '@/test/create-test-services';
+import { getCloudText } from '@/test/sync-device';
 
 /** Returns a running app in the background, with one share that it was not notified of. */
 async function createAppWithWaitingShare() {
@@ -34,4 +35,12 @@ test('runs the due jobs after the import has queued them', async () => {
     await runBackgroundWork(services);
 
     expect(itemIdsAtJobRun).toHaveLength(1);
+});
+
+test('uploads the imported share before it ends', async () => {
+    const { services } = await createAppWithWaitingShare();
+
+    await runBackgroundWork(services);
+
+    expect(getCloudText(services.syncStore.getCloud())).toContain('ridge-walks');
 });

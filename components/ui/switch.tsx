@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { I18nManager, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { mergeClasses } from '@/theme/merge-classes';
 import { playSelectionHaptic } from './haptics';
 import { Pressable } from './pressable';
 
-const THUMB_TRAVEL = 20;
+const THUMB_TRAVEL = I18nManager.isRTL ? -20 : 20;
 const THUMB_DURATION_MS = 160;
 
 interface SwitchProps {
@@ -19,7 +19,9 @@ interface SwitchProps {
 /** Drawn here because React Native's switch has the outdated AppCompat look on Android. */
 export function Switch({ label, value, onValueChange, disabled }: SwitchProps): ReactElement {
     const thumbStyle = useAnimatedStyle(() => ({
-        marginStart: withTiming(value ? THUMB_TRAVEL : 0, { duration: THUMB_DURATION_MS }),
+        transform: [
+            { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: THUMB_DURATION_MS }) },
+        ],
     }));
 
     return (
@@ -39,7 +41,7 @@ export function Switch({ label, value, onValueChange, disabled }: SwitchProps): 
                 value ? 'bg-item-green' : 'bg-track'
             )}
         >
-            <Animated.View style={thumbStyle}>
+            <Animated.View style={[{ alignSelf: 'flex-start' }, thumbStyle]}>
                 <View className="h-[27px] w-[27px] rounded-full bg-white" />
             </Animated.View>
         </Pressable>

@@ -35,6 +35,8 @@ export interface SyncController {
     subscribe(listener: () => void): Unsubscribe;
     /** Resolves when the change files and the due media files are done, or a problem is set. */
     syncNow(): Promise<void>;
+    /** Like `syncNow`, but keeps the retry delays and lists no media files. */
+    runPeriodicSync(): Promise<void>;
     /** Asks for access to the cloud drive where the platform needs consent, then syncs. */
     connectAccount(): Promise<void>;
     /** Answers the `otherAccount` problem with yes. */
@@ -153,6 +155,10 @@ export function startSyncController(
         getState: () => state,
         subscribe: stateChanges.subscribe,
         syncNow,
+        runPeriodicSync() {
+            requestRun(RUN_KINDS.periodic);
+            return waitUntilIdle();
+        },
         async connectAccount() {
             await syncStore.connectAccount();
             await syncNow();

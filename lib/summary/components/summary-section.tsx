@@ -52,15 +52,15 @@ export function SummarySection({ item }: { item: Item }): ReactElement | null {
         const action = { label: t('summary.summarizeAgain'), onPress: requestSummary };
         return (
             <SummaryCard action={isModelAvailable ? action : undefined}>
+                {summary.state !== 'ready' && (
+                    <Text variant="footnote" color="destructive">
+                        {t('summary.keptEarlier')}
+                    </Text>
+                )}
                 <SummaryPoints points={summary.content.points} />
                 {summary.content.isSampled && (
                     <Text variant="footnote" color="muted">
                         {t('summary.sampled')}
-                    </Text>
-                )}
-                {summary.state !== 'ready' && (
-                    <Text variant="footnote" color="destructive">
-                        {t('summary.keptEarlier')}
                     </Text>
                 )}
             </SummaryCard>

@@ -1,8 +1,10 @@
 /** Word counting that gives the preview believable topics, tags and points for English text. */
+
 import countBy from 'lodash/countBy';
 import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
+import uniq from 'lodash/uniq';
 import type { Classification } from '@/services/local-model';
 
 const TAG_COUNT = 4;
@@ -59,9 +61,9 @@ export function guessClassification(text: string, knownTags: string[]): Classifi
 /** Returns the sentence with the most frequent words from each quarter of `text`. */
 export function pickKeySentences(text: string): string[] {
     const counts = countKeywords(text);
-    const sentences = text
-        .split(/(?<=[.!?])\s+|(?<=。)|\n/)
-        .filter((sentence) => sentence.length >= 30 && sentence.length <= 140);
+    const sentences = uniq(text.split(/(?<=[.!?])\s+|(?<=。)|\n/)).filter(
+        (sentence) => sentence.length >= 30 && sentence.length <= 140
+    );
     const getScore = (sentence: string): number =>
         sumBy([...countKeywords(sentence).keys()], (word) =>
             word.length > 3 ? (counts.get(word) ?? 0) : 0

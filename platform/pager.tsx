@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import PagerView from 'react-native-pager-view';
 import type { PagerProps } from '@/services/pager';
 
-export function Pager({
+function NativePager({
     pageIndex,
     onPageIndexChange,
     isSwipeEnabled = true,
@@ -20,8 +20,8 @@ export function Pager({
         pagerRef.current?.setPageWithoutAnimation(pageIndex);
     }, [pageIndex]);
 
-    // Android selects a page when the finger lifts. Reporting it then would let the parent replace
-    // the pages while they still move, so the report waits for the idle state.
+    // iOS selects a page during the swipe. Reporting it then would let the parent replace the pages
+    // while they still move, so the report waits for the idle state.
     function reportSettledPage(): void {
         if (isSwipingRef.current || visibleIndexRef.current === pageIndex) return;
         onPageIndexChange(visibleIndexRef.current);
@@ -50,6 +50,14 @@ export function Pager({
             ))}
         </PagerView>
     );
+}
+
+/**
+ * A new first page renumbers the pages and remounts them. The native pagers would keep their index,
+ * or clamp it to the last page and report that as a selection.
+ */
+export function Pager(props: PagerProps): ReactElement {
+    return <NativePager key={props.children[0]?.key} {...props} />;
 }
 
 const styles = StyleSheet.create({ pager: { flex: 1 } });

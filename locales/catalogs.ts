@@ -1,13 +1,18 @@
-import { catalog as en } from './en/catalog';
+import type { ResourceLanguage } from 'i18next';
+import type { catalog as englishCatalog } from './en/catalog';
 
-/** One catalog per language subtag. To add a language, copy `en/`, translate it and list it here. */
-export const CATALOGS = { en };
+/** One loader per language subtag. `require` defers a catalog's evaluation until it is needed. */
+export const CATALOG_LOADERS: Record<string, () => ResourceLanguage> = {
+    en: () => require('./en/catalog').catalog,
+    de: () => require('./de/catalog').catalog,
+    ja: () => require('./ja/catalog').catalog,
+};
 
 export const FALLBACK_LANGUAGE = 'en';
 
 declare module 'i18next' {
     interface CustomTypeOptions {
         defaultNS: 'common';
-        resources: typeof en;
+        resources: typeof englishCatalog;
     }
 }

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales, Weekday } from 'expo-localization';
-import { Dimensions, Platform } from 'react-native';
+import { AppState, Dimensions, Platform } from 'react-native';
 import type { Device } from '@/services/device';
 import { getDeviceId } from './device-id';
 
@@ -11,6 +11,11 @@ export const device: Device = {
     getDeviceId,
     createUuid: () => randomUUID().toLowerCase(),
     getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
+    subscribeToLanguages(listener) {
+        // Android keeps the app running while the user changes the language in system settings.
+        const subscription = AppState.addEventListener('change', listener);
+        return () => subscription.remove();
+    },
     getFirstWeekday: () => (getCalendars()[0]?.firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY,
     getScreenSize() {
         // The physical screen, which all windows share. Layout never uses this value.

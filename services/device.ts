@@ -1,3 +1,5 @@
+import type { Unsubscribe } from './subscription';
+
 export interface PixelSize {
     width: number;
     height: number;
@@ -12,6 +14,8 @@ export interface Device {
     createUuid(): string;
     /** The user's languages as BCP 47 tags, the preferred one first. Never empty. */
     getLanguageTags(): string[];
+    /** Calls `listener` whenever the result of `getLanguageTags` may have changed. */
+    subscribeToLanguages(listener: () => void): Unsubscribe;
     /** 0 is Sunday, 1 is Monday. */
     getFirstWeekday(): number;
     /** The screen's size in physical pixels. */

@@ -1,13 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import { Provider as JotaiProvider, useAtom } from 'jotai';
-import { type ReactElement, type ReactNode, use, useState } from 'react';
+import { type ReactElement, type ReactNode, use, useMemo, useSyncExternalStore } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-context';
 import { windowSizeAtom } from '@/hooks/use-window-size';
-import { createI18n } from '@/locales/create-i18n';
+import { chooseLanguageTag, createI18n } from '@/locales/create-i18n';
 import type { Device } from '@/services/device';
 
 interface ParentProps {
@@ -39,7 +39,10 @@ function MeasuredWindow({ children }: ParentProps): ReactElement {
 
 /** What each window has of its own: UI state, size, gestures, keyboard and safe area. */
 export function WindowRoot({ device, children }: ParentProps & { device: Device }): ReactElement {
-    const [i18n] = useState(() => createI18n(device.getLanguageTags()));
+    const languageTag = useSyncExternalStore(device.subscribeToLanguages, () =>
+        chooseLanguageTag(device.getLanguageTags())
+    );
+    const i18n = useMemo(() => createI18n([languageTag]), [languageTag]);
     return (
         <JotaiProvider>
             <I18nextProvider i18n={i18n}>

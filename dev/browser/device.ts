@@ -28,6 +28,11 @@ export async function acquireDeviceName(): Promise<string> {
     }
 }
 
+function getLanguageTags(): string[] {
+    const language = languageSetting.getValue();
+    return language ? [language] : [...navigator.languages];
+}
+
 export interface BrowserDevice extends Device {
     /** Makes the next `getDeviceId` return a new id, as after a reinstall. */
     eraseDeviceId(): void;
@@ -35,8 +40,6 @@ export interface BrowserDevice extends Device {
 
 export function createBrowserDevice(deviceName: string): BrowserDevice {
     const deviceIdKey = `${deviceName}:id`;
-    const language = languageSetting.getValue();
-    const languageTags = language ? [language] : [...navigator.languages];
     return {
         platform: platformSetting.getValue(),
         appVersion: version,
@@ -47,8 +50,9 @@ export function createBrowserDevice(deviceName: string): BrowserDevice {
         },
         eraseDeviceId: () => localStorage.removeItem(deviceIdKey),
         createUuid: () => crypto.randomUUID(),
-        getLanguageTags: () => languageTags,
-        getFirstWeekday: () => (languageTags[0] === 'en-US' ? 0 : 1),
+        getLanguageTags,
+        subscribeToLanguages: languageSetting.subscribe,
+        getFirstWeekday: () => (getLanguageTags()[0] === 'en-US' ? 0 : 1),
         getScreenSize: () => SCREEN_SIZE,
     };
 }

@@ -33,17 +33,21 @@ const getColorsByName = memoize((languageCode: string): Map<string, ItemColor> =
     return colorsByName;
 });
 
-function findColor(word: string, languageTag: string): ItemColor | undefined {
-    const [languageCode = 'en'] = languageTag.toLowerCase().split('-');
+function findColor(word: string, languageTags: string[]): ItemColor | undefined {
     const name = foldText(word);
-    return getColorsByName(languageCode).get(name) ?? getColorsByName('en').get(name);
+    for (const languageTag of [...languageTags, 'en']) {
+        const [languageCode = 'en'] = languageTag.toLowerCase().split('-');
+        const color = getColorsByName(languageCode).get(name);
+        if (color) return color;
+    }
+    return undefined;
 }
 
 /**
- * Reads what the user typed. A whole, unquoted color name in English or in the language of
- * `languageTag` filters by color; every other word has to match as a prefix. Blank text gives `null`.
+ * Reads what the user typed. A whole, unquoted color name in English or in one of
+ * `languageTags` filters by color; every other word has to match as a prefix. Blank text gives `null`.
  */
-export function parseSearchQuery(text: string, languageTag: string): SearchQuery | null {
+export function parseSearchQuery(text: string, ...languageTags: string[]): SearchQuery | null {
     if (text.length > MAX_QUERY_LENGTH) {
         throw new RangeError(
             `The query has ${text.length} characters; the limit is ${MAX_QUERY_LENGTH}`
@@ -51,7 +55,7 @@ export function parseSearchQuery(text: string, languageTag: string): SearchQuery
     }
     const terms = (text.match(TERM) ?? []).map((term) => ({
         term,
-        color: findColor(term, languageTag),
+        color: findColor(term, languageTags),
     }));
     if (terms.length === 0) return null;
 

@@ -32,7 +32,6 @@ function getVariants(scene: Scene): Scene[] {
                 .join('-'),
             scheme,
             width: width ?? scene.width,
-            language: language ?? scene.language,
             textScale: isTextLarge ? 2 : scene.textScale,
         }))
     );
@@ -41,6 +40,13 @@ function getVariants(scene: Scene): Scene[] {
 async function captureScene(page: Page, scene: Scene, imagePath: string): Promise<void> {
     try {
         await scene.arrange?.(page);
+        // Scenes find controls by their English labels, so the language changes afterwards.
+        if (values.language) {
+            await page.evaluate(
+                (language) => window.preview.settings.language.setValue(language),
+                values.language
+            );
+        }
         // The control under the last click would keep its hovered look.
         await page.mouse.move(0, 0);
         await waitUntilSettled(page);

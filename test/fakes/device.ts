@@ -9,6 +9,7 @@ export function createFakeDevice(overrides: Partial<Device> = {}): Device {
         getDeviceId: async () => deviceId,
         createUuid: () => randomUUID(),
         getLanguageTags: () => ['en-US'],
+        subscribeToLanguages: () => () => {},
         getFirstWeekday: () => 1,
         getScreenSize: () => ({ width: 1170, height: 2532 }),
         ...overrides,

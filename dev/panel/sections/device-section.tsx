@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { SettingSelect } from '@/dev/panel/setting-select';
 import type { PreviewControls } from '@/dev/preview-controls';
-import { CATALOGS } from '@/locales/catalogs';
+import { CATALOG_LOADERS } from '@/locales/catalogs';
 
-const LANGUAGE_TAGS = Object.keys(CATALOGS);
+const LANGUAGE_TAGS = Object.keys(CATALOG_LOADERS);
 const languageNames = new Intl.DisplayNames('en', { type: 'language' });
 
 export function DeviceSection({ controls }: { controls: PreviewControls }): ReactElement {
@@ -37,7 +37,6 @@ export function DeviceSection({ controls }: { controls: PreviewControls }): Reac
                     ['', 'The browser’s'],
                     ...LANGUAGE_TAGS.map((tag) => [tag, languageNames.of(tag) ?? tag] as const),
                 ]}
-                isReloadNeeded
             />
             <SettingSelect
                 label="Network"

@@ -1,5 +1,6 @@
 import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useServices } from '@/hooks/use-services';
 import { parseSearchQuery, type SearchQuery } from '@/lib/search/search-query';
 import { searchedTextAtom } from '@/lib/search/stores/search-atoms';
@@ -8,13 +9,14 @@ export interface ActiveSearch extends SearchQuery {
     text: string;
 }
 
-/** Returns a parser that reads color names in the device's language. */
+/** Returns a parser that reads color names in the device's language and in the app's. */
 export function useSearchParser(): (text: string) => SearchQuery | null {
     const { device } = useServices();
+    const appLanguageTag = useTranslation().i18n.language;
     return useMemo(() => {
-        const [languageTag = 'en'] = device.getLanguageTags();
-        return (text) => parseSearchQuery(text, languageTag);
-    }, [device]);
+        const [deviceLanguageTag = 'en'] = device.getLanguageTags();
+        return (text) => parseSearchQuery(text, deviceLanguageTag, appLanguageTag);
+    }, [device, appLanguageTag]);
 }
 
 /** Returns this window's search, or `null` while the field is blank. */

@@ -5,7 +5,12 @@ import type { catalog as englishCatalog } from './en/catalog';
 export const CATALOG_LOADERS: Record<string, () => ResourceLanguage> = {
     en: () => require('./en/catalog').catalog,
     de: () => require('./de/catalog').catalog,
+    es: () => require('./es/catalog').catalog,
+    fr: () => require('./fr/catalog').catalog,
+    pt: () => require('./pt/catalog').catalog,
     ja: () => require('./ja/catalog').catalog,
+    ko: () => require('./ko/catalog').catalog,
+    zh: () => require('./zh/catalog').catalog,
 };
 
 export const FALLBACK_LANGUAGE = 'en';

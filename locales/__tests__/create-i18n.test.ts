@@ -44,3 +44,28 @@ test.each([
 ])('formats %d elapsed milliseconds as "%s"', (elapsedMs, expectedText) => {
     expect(createFormatters(createI18n(['en-US'])).formatTimeAgo(elapsedMs)).toBe(expectedText);
 });
+
+test.each([
+    ['de-AT', 'Abbrechen'],
+    ['pt-PT', 'Cancelar'],
+    ['zh-Hans-HK', '取消'],
+])('uses the catalog of the language of %s', (languageTag, expectedText) => {
+    expect(createI18n([languageTag, 'en-US']).t('actions.cancel')).toBe(expectedText);
+});
+
+test.each(['zh-Hant-TW', 'zh-HK'])('skips the Traditional Chinese tag %s', (languageTag) => {
+    expect(createI18n([languageTag, 'ja-JP']).language).toBe('ja-JP');
+});
+
+test('loads only the chosen catalog and the fallback', () => {
+    expect(Object.keys(createI18n(['ko-KR', 'de-DE']).store.data)).toEqual(['ko', 'en']);
+});
+
+test.each([
+    ['de-DE', 1284, '1.284 Einträge'],
+    ['fr-FR', 0, '0 élément'],
+    ['es-ES', 1_000_000, '1.000.000 de elementos'],
+    ['ja-JP', 1, '1件'],
+])('follows the plural rules and number format of %s', (languageTag, count, expectedText) => {
+    expect(createI18n([languageTag]).t('itemCount', { count })).toBe(expectedText);
+});

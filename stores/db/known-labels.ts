@@ -69,10 +69,12 @@ export function getRecentTagLabels(reader: RowReader, limit: number): Promise<st
 export async function getTagReplacement(reader: RowReader, key: string): Promise<string | null> {
     const [replacement = null] = await selectValues(
         reader,
-        `SELECT replaced_by AS value FROM tags
-         JOIN field_versions ON record_type = 'item' AND record_id = item_id AND field_group = 'tag:' || label_key
-         WHERE label_key = ? AND replaced_by IS NOT NULL AND NOT EXISTS (
-            SELECT 1 FROM tags WHERE label_key = ? AND is_removed = 0 AND source = 'user')
+        `SELECT iif(
+            EXISTS (SELECT 1 FROM tags WHERE label_key = ? AND is_removed = 0 AND source = 'user'),
+            NULL, replaced_by) AS value
+         FROM tags CROSS JOIN field_versions
+            ON record_type = 'item' AND record_id = item_id AND field_group = 'tag:' || label_key
+         WHERE label_key = ? AND replaced_by IS NOT NULL
          ORDER BY clock DESC LIMIT 1`,
         [key, key]
     );

@@ -64,5 +64,5 @@ test('says so when the disk is too full for a new library', async () => {
 
     await pressButton(/Restore from iCloud Drive/);
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/out of storage/);
+    expect(await screen.findByRole('alert')).toHaveTextContent(/storage is full/);
 });

@@ -35,7 +35,7 @@ describe('during the trial', () => {
         await renderApp();
         await screen.findByText(TRIAL_LINE);
 
-        await pressButton('Hide this note');
+        await pressButton('Hide this message');
 
         await waitFor(() => expect(screen.queryByText(TRIAL_LINE)).toBeNull());
     });

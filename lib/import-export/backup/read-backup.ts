@@ -124,17 +124,25 @@ export async function findBackup(fileStore: FileStore, path: string): Promise<Ba
         readFile,
         async *readItems(skippedRows) {
             let rowNumber = 0;
+            let itemCount = 0;
             for await (const line of splitLines(readText(ITEMS_ENTRY))) {
                 rowNumber++;
-                assertImportRowCount(skippedRows.length);
+                // Items are unlimited; blank and unreadable lines are not.
+                assertImportRowCount(rowNumber - itemCount - 1);
                 if (line.trim() === '') continue;
                 const item = await parseItem(line);
-                if (item) yield { rowNumber, item };
-                else skippedRows.push({ rowNumber, reason: 'unreadable', label: '' });
+                if (item) {
+                    itemCount++;
+                    yield { rowNumber, item };
+                } else {
+                    skippedRows.push({ rowNumber, reason: 'unreadable', label: '' });
+                }
             }
         },
         async *readTopics() {
+            let rowCount = 0;
             for await (const line of splitLines(readText(TOPICS_ENTRY))) {
+                assertImportRowCount(++rowCount);
                 const { data: topic } = topicSchema.safeParse(parseJsonLine(line));
                 if (topic) yield topic;
             }

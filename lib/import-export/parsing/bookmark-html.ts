@@ -45,6 +45,7 @@ export async function parseBookmarkHtml(
     let hasSeenFolder = false;
     /** The link that a following `<DD>` describes. */
     let lastLink: SourceRow | null = null;
+    let openElementCount = 0;
     let text = '';
     let receiveText: ((text: string) => void) | null = null;
 
@@ -82,6 +83,7 @@ export async function parseBookmarkHtml(
 
     const parser = new Parser({
         onopentag(name, attributes) {
+            openElementCount++;
             if (TEXT_BOUNDARY_TAGS.has(name)) finishText();
             if (name === 'a' && !receiveText) startLink(attributes);
             else if (name === 'h3') startFolder(attributes);
@@ -100,6 +102,7 @@ export async function parseBookmarkHtml(
             if (receiveText) text += data;
         },
         onclosetag(name) {
+            openElementCount--;
             const endsTitle = name === 'a' && lastLink?.title === undefined;
             if (endsTitle || TEXT_BOUNDARY_TAGS.has(name)) finishText();
             if (name === 'dl') topicStack.pop();
@@ -107,7 +110,8 @@ export async function parseBookmarkHtml(
     });
     for (const chunk of chunks) {
         parser.write(chunk);
-        assertImportRowCount(rows.length);
+        // The parser keeps every open element, as this function keeps every row.
+        assertImportRowCount(Math.max(rows.length, openElementCount));
         await yieldWhenDue();
     }
     parser.end();

@@ -23,7 +23,9 @@ function consumeRows(text: string, delimiter: string, isFinal: boolean, rows: Cs
         delimiter,
         newline: '\n',
         step({ data, errors, meta }, parser) {
-            const mayContinue = !isFinal && meta.cursor >= text.length;
+            // The end of a chunk can make one quote look misplaced, but not two.
+            const hasStrayQuotes = errors.filter(({ code }) => code === 'InvalidQuotes').length > 1;
+            const mayContinue = !isFinal && !hasStrayQuotes && meta.cursor >= text.length;
             isMalformed = mayContinue ? text.length - rowStart > MAX_ROW_LENGTH : errors.length > 0;
             if (mayContinue || isMalformed) return parser.abort();
             rows.push({ cells: data, isMalformed });
@@ -39,7 +41,10 @@ export async function parseCsvRows(chunks: TextChunks, delimiter: string): Promi
     let pendingText = '';
     for (const [chunkIndex, chunk] of chunks.entries()) {
         const isFinal = chunkIndex === chunks.length - 1;
-        let result = consumeRows(pendingText + chunk, delimiter, isFinal, rows);
+        pendingText += chunk;
+        const canEndRow = isFinal || chunk.includes('\n') || pendingText.length > MAX_ROW_LENGTH;
+        if (!canEndRow) continue;
+        let result = consumeRows(pendingText, delimiter, isFinal, rows);
         while (result.isMalformed) {
             const [firstLine = ''] = result.remainder.split('\n', 1);
             rows.push({ cells: [firstLine], isMalformed: true });

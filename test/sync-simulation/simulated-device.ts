@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import mapValues from 'lodash/mapValues';
 import { openNodeDatabase } from '@/dev/node/database';
 import { startStoreMaintenance } from '@/lib/maintenance/store-maintenance';
 import { syncLibrary } from '@/lib/sync/sync-library';
@@ -11,6 +10,7 @@ import { createFakeClock } from '@/test/fakes/clock';
 import { createFakeDevice } from '@/test/fakes/device';
 import { createFakeNetworkMonitor } from '@/test/fakes/network-monitor';
 import { createFakeSyncStore, type FakeCloud } from '@/test/fakes/sync-store';
+import { type ServiceCall, wrapCalls } from '@/test/faults/wrap-calls';
 import { SyncStoreError } from '@/utils/sync-store-error';
 
 export class KillError extends Error {}
@@ -52,18 +52,6 @@ function createMemoryFileStore(files: Map<string, Uint8Array>): FileStore {
     return fileStore as FileStore;
 }
 
-/** Returns `service` with `wrapCall` around each of its functions. */
-function wrapCalls<Service extends object>(
-    service: Service,
-    wrapCall: (call: () => Promise<unknown>) => Promise<unknown>
-): Service {
-    return mapValues(service, (member) =>
-        typeof member === 'function'
-            ? (...callArguments: unknown[]) => wrapCall(() => member(...callArguments))
-            : member
-    ) as Service;
-}
-
 /** A device on real SQLite whose database and files outlive its process. Its ids follow from `name`. */
 export async function createSimulatedDevice(name: string, cloud: FakeCloud) {
     const files = new Map<string, Uint8Array>();
@@ -75,9 +63,9 @@ export async function createSimulatedDevice(name: string, cloud: FakeCloud) {
     let installationCount = 0;
     let remainingStepCount = Number.POSITIVE_INFINITY;
 
-    async function runSteps(call: () => Promise<unknown>): Promise<unknown> {
+    async function runSteps(call: ServiceCall): Promise<unknown> {
         if (--remainingStepCount < 0) throw new KillError();
-        const result = await call();
+        const result = await call.run();
         if (--remainingStepCount < 0) throw new KillError();
         return result;
     }

@@ -2,12 +2,12 @@ import type { Page } from 'playwright-core';
 import { pressDrawerRow } from '@/test/e2e/harness/navigation';
 import type { Scene } from '@/test/e2e/harness/scene';
 
-/** Runs `sql` on the preview's database, behind the back of the running app. */
-async function executeScript(page: Page, sql: string): Promise<void> {
+/** Runs `sql` on the preview's database without reporting a change to the app. */
+async function runStatement(page: Page, sql: string): Promise<void> {
     await page.getByRole('heading', { name: 'Library' }).waitFor();
-    await page.evaluate(async (script) => {
-        const database = await window.preview.services.databaseFile.openDatabase();
-        await database.executeScript(script);
+    await page.evaluate(async (statement) => {
+        const { store } = await window.preview.getRuntime();
+        await store.write((transaction) => transaction.runStatement(statement));
     }, sql);
 }
 
@@ -29,7 +29,7 @@ export const scenes: Scene[] = [
         library: 'empty',
         expectedErrors: [/user_version/],
         async arrange(page) {
-            await executeScript(page, 'PRAGMA user_version = 1000');
+            await runStatement(page, 'PRAGMA user_version = 1000');
             await page.reload();
             await page.getByText('Update Bowerbird to continue').waitFor();
         },
@@ -39,7 +39,7 @@ export const scenes: Scene[] = [
         library: 'empty',
         expectedErrors: [/already exists/],
         async arrange(page) {
-            await executeScript(page, 'PRAGMA user_version = 0');
+            await runStatement(page, 'PRAGMA user_version = 0');
             await page.reload();
             await page.getByText('Your library can’t be opened').waitFor();
         },
@@ -48,7 +48,7 @@ export const scenes: Scene[] = [
         name: 'corrupt-database',
         expectedErrors: [/SQLITE_CORRUPT/],
         async arrange(page) {
-            await executeScript(page, "UPDATE item_search_data SET block = x'ff' WHERE id > 10");
+            await runStatement(page, "UPDATE item_search_data SET block = x'ff' WHERE id > 10");
             await page.getByRole('searchbox').fill('green tea');
             await page.getByText('Your library is damaged').waitFor();
         },
@@ -58,7 +58,7 @@ export const scenes: Scene[] = [
         library: 'empty',
         expectedErrors: [/no such table/],
         async arrange(page) {
-            await executeScript(page, 'DROP TABLE settings');
+            await runStatement(page, 'DROP TABLE settings');
             await pressDrawerRow(page, 'Settings');
             await page.getByText('Something went wrong').waitFor();
         },

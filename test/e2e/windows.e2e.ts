@@ -36,7 +36,9 @@ testPreview('an edit in a new window shows in the first', TABLET, async (page) =
 
     await getWindow(page, 2).getByRole('textbox', { name: 'Title' }).fill('Summer plan');
 
-    await getWindow(page, 1).getByRole('button', { name: /^Summer plan,/ }).waitFor();
+    await getWindow(page, 1)
+        .getByRole('button', { name: /^Summer plan,/ })
+        .waitFor();
 });
 
 testPreview('a shortcut reaches only the window that has the keyboard', TABLET, async (page) => {

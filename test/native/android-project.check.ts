@@ -107,6 +107,20 @@ describe('the app', () => {
         expect(project.readFile('android/gradle.properties')).toContain('android.minSdkVersion=26');
     });
 
+    test('has a resizable window', () => {
+        const activity = AndroidConfig.Manifest.getMainActivityOrThrow(appManifest);
+
+        expect(activity.$['android:resizeableActivity']).toBe('true');
+    });
+
+    test('dispatches pointer events', () => {
+        const packagePath = identifiers.applicationId.replaceAll('.', '/');
+
+        expect(
+            project.readFile(`android/app/src/main/java/${packagePath}/MainApplication.kt`)
+        ).toContain('dispatchPointerEvents = true');
+    });
+
     test('may load plain http pages', () => {
         const application = AndroidConfig.Manifest.getMainApplicationOrThrow(appManifest);
 

@@ -3,6 +3,7 @@ import plist from '@expo/plist';
 import { LANGUAGE_TAGS } from '@/app.config';
 import identifiers from '@/identifiers.json';
 import { type GeneratedProject, generateProject } from './generated-project';
+import { readProjectFile } from './project-files';
 
 const APP_GROUPS_KEY = 'com.apple.security.application-groups';
 
@@ -95,6 +96,34 @@ describe('the app', () => {
             'com.apple.developer.icloud-services': ['CloudDocuments'],
             'com.apple.developer.ubiquity-container-identifiers': containerIds,
         });
+    });
+
+    test('supports several scenes, each with our delegate', () => {
+        expect(readPlist('ios/Bowerbird/Info.plist').UIApplicationSceneManifest).toMatchObject({
+            UIApplicationSupportsMultipleScenes: true,
+            UISceneConfigurations: {
+                UIWindowSceneSessionRoleApplication: [
+                    { UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' },
+                ],
+            },
+        });
+        expect(project.readFile('ios/Bowerbird/SceneDelegate.swift')).toBe(
+            readProjectFile('plugins/SceneDelegate.swift')
+        );
+    });
+
+    test('declares the activity type that opens a window', () => {
+        const [activityType] = readPlist('ios/Bowerbird/Info.plist').NSUserActivityTypes;
+
+        expect(readProjectFile('modules/window-manager/ios/WindowManagerModule.swift')).toContain(
+            `"${activityType}"`
+        );
+    });
+
+    test('dispatches pointer events', () => {
+        expect(project.readFile('ios/Bowerbird/AppDelegate.swift')).toContain(
+            'RCTSetDispatchW3CPointerEvents(true)'
+        );
     });
 
     test('may load plain http pages', () => {

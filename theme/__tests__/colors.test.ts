@@ -1,4 +1,5 @@
 import { DARK_COLORS, LIGHT_COLORS, type ThemeColorName, toRgbChannels } from '@/theme/colors';
+import { getHostTint } from '@/theme/host-tints';
 
 const MIN_TEXT_CONTRAST = 4.5;
 const TEXT_COLORS: ThemeColorName[] = ['foreground', 'muted', 'accent', 'destructive'];
@@ -37,4 +38,21 @@ test.each([
     );
 
     expect(failingPairs).toEqual([]);
+});
+
+test.each([
+    ['light', LIGHT_COLORS],
+    ['dark', DARK_COLORS],
+])('a %s search match has a contrast of 4.5', (_scheme, { foreground, highlight }) => {
+    expect(getContrast(foreground, highlight)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+});
+
+test.each(['light', 'dark'] as const)('every %s host tint has a contrast of 4.5', (scheme) => {
+    const tints = [...'abcdefghijklmnopqrstuvwxyz'].map((host) => getHostTint(host, scheme));
+
+    const failingTints = tints.filter(
+        (tint) => !tint || getContrast(tint.foreground, tint.background) < MIN_TEXT_CONTRAST
+    );
+
+    expect(failingTints).toEqual([]);
 });

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { ItemGrid, type ItemGridHandle } from '@/components/item-grid';
 import { Screen } from '@/components/ui/screen';
-import { useLibraryCounts } from '@/hooks/use-library-counts';
 import { useIsTyping } from '@/hooks/use-shortcut';
 import { useIsWideWindow, useScreenMargin } from '@/hooks/use-window-size';
 import { AddSheet } from '@/lib/capture/components/add-sheet';
@@ -14,6 +13,7 @@ import { LibraryHeader } from '@/lib/library/components/library-header';
 import { LibraryNotices } from '@/lib/library/components/library-notices';
 import { SelectionActions } from '@/lib/library/components/selection-actions';
 import { SelectionHeader } from '@/lib/library/components/selection-header';
+import { useHasItems } from '@/lib/library/hooks/use-has-items';
 import { useLibraryBackHandler } from '@/lib/library/hooks/use-library-back-handler';
 import { isFiltered, useLibraryView } from '@/lib/library/hooks/use-library-view';
 import { useSelectionPruning } from '@/lib/library/hooks/use-selection-pruning';
@@ -40,8 +40,7 @@ export function LibraryScreen(): ReactElement {
     const showEverything = useShowEverything();
     const isSelecting = useAtomValue(isSelectingAtom);
     const setIsArchiveShown = useSetAtom(isArchiveShownAtom);
-    const counts = useLibraryCounts();
-    const hasItems = !counts || counts.libraryCount + counts.archiveCount > 0;
+    const hasItems = useHasItems();
     const { search, baseFilter, filter } = shownView;
 
     function showNewSave(): void {

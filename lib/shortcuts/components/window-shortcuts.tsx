@@ -2,9 +2,9 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useSetAtom } from 'jotai';
 import { use } from 'react';
 import { useOpenLibrary } from '@/hooks/use-app-navigation';
-import { useLibraryCounts } from '@/hooks/use-library-counts';
 import { useShortcut } from '@/hooks/use-shortcut';
 import { useAddSheet } from '@/lib/capture/hooks/use-add-sheet';
+import { useHasItems } from '@/lib/library/hooks/use-has-items';
 import { selectedIdsAtom } from '@/lib/library/stores/selection-atoms';
 import { isSearchFocusRequestedAtom } from '@/lib/search/stores/search-atoms';
 import { useNewWindowAction } from '@/lib/windows/hooks/use-new-window-action';
@@ -16,8 +16,7 @@ export function WindowShortcuts(): null {
     const newWindowAction = useNewWindowAction();
     const setSelectedIds = useSetAtom(selectedIdsAtom);
     const setIsSearchFocusRequested = useSetAtom(isSearchFocusRequestedAtom);
-    const counts = useLibraryCounts();
-    const hasItems = counts !== undefined && counts.libraryCount + counts.archiveCount > 0;
+    const hasItems = useHasItems();
     const navigationContainer = use(NavigationContainerRefContext);
 
     /** A library that is already shown keeps its filters. */

@@ -7,7 +7,9 @@ import {
     selectCards,
 } from '@/test/e2e/harness/library-page';
 import { pressDrawerRow } from '@/test/e2e/harness/navigation';
+import { shareTestPage } from '@/test/e2e/harness/reader-page';
 import type { Scene } from '@/test/e2e/harness/scene';
+import { getLabelRow, openTagsTab, submitName } from '@/test/e2e/harness/topics-page';
 import { ITEMS_DIRECTORY } from '@/utils/media-paths';
 
 const FIRST_CARD = 'Four days hut to hut';
@@ -67,6 +69,13 @@ export const scenes: Scene[] = [
         },
     },
     {
+        name: 'cards-page-not-found',
+        async arrange(page) {
+            await shareTestPage(page, 'Walking times', { status: 404, body: '' });
+            await waitForText(page, 'Page not found');
+        },
+    },
+    {
         name: 'cards-not-downloaded',
         async arrange(page) {
             await page.evaluate(
@@ -120,6 +129,27 @@ export const scenes: Scene[] = [
         name: 'empty-archive',
         library: 'empty',
         arrange: (page) => pressButton(page, 'Show archive'),
+    },
+    {
+        name: 'empty-topic',
+        async arrange(page) {
+            await pressDrawerRow(page, 'Topics');
+            await pressButton(page, 'New Topic');
+            await submitName(page, 'Gift Ideas');
+            await getLabelRow(page, 'Gift Ideas').click();
+            await waitForText(page, 'Nothing in this topic');
+        },
+    },
+    {
+        name: 'empty-tag',
+        async arrange(page) {
+            await openTagsTab(page);
+            await page.getByRole('searchbox', { name: 'Find a tag' }).fill('huts');
+            await getLabelRow(page, 'huts').click();
+            await selectCards(page, FIRST_CARD);
+            await pressButton(page, 'Delete');
+            await waitForText(page, 'Nothing with this tag');
+        },
     },
     { name: 'empty-color', library: 'empty', arrange: (page) => pressDrawerRow(page, 'Yellow') },
     {

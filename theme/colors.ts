@@ -22,6 +22,7 @@ export const LIGHT_COLORS = {
     highlight: '#ffe98a',
     brand: '#112fed',
     white: '#ffffff',
+    black: '#000000',
 };
 
 export type ThemeColorName = keyof typeof LIGHT_COLORS;
@@ -45,6 +46,7 @@ export const DARK_COLORS: ThemeColors = {
     highlight: '#5c4b00',
     brand: '#112fed',
     white: '#ffffff',
+    black: '#000000',
 };
 
 export const ITEM_COLOR_VALUES: Record<ItemColor, string> = {

@@ -9,6 +9,9 @@ import { playSelectionHaptic } from './haptics';
 import { Icon } from './icon';
 import { Pressable } from './pressable';
 
+/** A white check mark has a contrast below 3:1 on these. */
+const LIGHT_ITEM_COLORS: ItemColor[] = ['orange', 'yellow', 'green'];
+
 interface ColorPickerProps {
     value: ItemColor | null;
     /** Receives `null` when the selected color is pressed again. */
@@ -53,7 +56,7 @@ export function ColorPicker({
                                 <Icon
                                     icon={Check}
                                     size={dotSize * 0.6}
-                                    color="white"
+                                    color={LIGHT_ITEM_COLORS.includes(color) ? 'black' : 'white'}
                                     strokeWidth={3}
                                 />
                             )}

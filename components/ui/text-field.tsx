@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { mergeClasses } from '@/theme/merge-classes';
 import { Text } from './text';
 import { TextInput, type TextInputProps } from './text-input';
@@ -18,6 +18,11 @@ export function TextField({
     className,
     ...props
 }: TextFieldProps): ReactElement {
+    // VoiceOver has no live regions.
+    useEffect(() => {
+        if (errorMessage) AccessibilityInfo.announceForAccessibility(errorMessage);
+    }, [errorMessage]);
+
     return (
         <View className="gap-1.5">
             {!isLabelHidden && (
@@ -37,7 +42,7 @@ export function TextField({
                 {...props}
             />
             {errorMessage ? (
-                <Text role="alert" aria-live="polite" variant="footnote" color="destructive">
+                <Text role="alert" variant="footnote" color="destructive">
                     {errorMessage}
                 </Text>
             ) : null}

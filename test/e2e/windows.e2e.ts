@@ -105,3 +105,18 @@ testPreview(
         }
     }
 );
+
+testPreview('an item keeps its position when the layout changes', TABLET, async (page) => {
+    const text = Array.from({ length: 30 }, (_, index) => `Line ${index}`).join('\n\n');
+    await openItem(page, ARTICLE_TITLE);
+    await getField(page, 'Note').fill(text);
+    await getField(page, 'Note').blur();
+    await getField(page, 'Note').evaluate((note) => note.scrollIntoView());
+    await waitUntilSettled(page);
+
+    await page.setViewportSize({ width: 834, height: 820 });
+    await waitUntilSettled(page);
+
+    const titleBounds = await getField(page, 'Title').boundingBox();
+    assert.ok(titleBounds && titleBounds.y < 0, 'The title is back in view');
+});

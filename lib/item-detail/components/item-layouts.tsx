@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,6 +27,8 @@ export interface ItemLayoutProps {
     media: ReactNode;
     details: ReactNode;
     actionBar: ReactNode;
+    /** Keeps the scroll position when a resize replaces one layout with the other. */
+    positionRef: RefObject<number>;
 }
 
 function HeaderBackground(props: { height: number; isVisible: boolean }): ReactElement {
@@ -49,7 +51,7 @@ function HeaderBackground(props: { height: number; isVisible: boolean }): ReactE
 
 /** One column. Media starts at the window's top edge and scrolls away under the header. */
 export function StackedLayout(props: ItemLayoutProps): ReactElement {
-    const { item, isCurrent, headerActions, media, details, actionBar } = props;
+    const { item, isCurrent, headerActions, media, details, actionBar, positionRef } = props;
     const headerHeight = useSafeAreaInsets().top + HEADER_HEIGHT;
     const window = { width: useWindowWidth(), height: useWindowHeight() };
     const isFocused = useIsFocused();
@@ -78,7 +80,9 @@ export function StackedLayout(props: ItemLayoutProps): ReactElement {
             />
             <HeaderBackground height={headerHeight} isVisible={isBarVisible} />
             <DetailScrollView
-                onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
+                positionRef={positionRef}
+                leadingHeight={bannerHeight - headerHeight}
+                onOffsetChange={handleScroll}
             >
                 <View style={{ height: bannerHeight }}>{media}</View>
                 <View className="w-full max-w-readable gap-4 self-center px-4 pb-6">
@@ -97,7 +101,7 @@ export function StackedLayout(props: ItemLayoutProps): ReactElement {
 
 /** Media or saved text beside a column of details. */
 export function SideBySideLayout(props: ItemLayoutProps): ReactElement {
-    const { item, headerActions, media, details, actionBar } = props;
+    const { item, headerActions, media, details, actionBar, positionRef } = props;
     const paddingTop = useSafeAreaInsets().top + HEADER_HEIGHT;
     return (
         <View className="flex-1 flex-row">
@@ -106,7 +110,7 @@ export function SideBySideLayout(props: ItemLayoutProps): ReactElement {
                 <View className="flex-1">{media}</View>
             ) : (
                 <View className="flex-1 bg-text-card-background" style={{ paddingTop }}>
-                    <DetailScrollView>
+                    <DetailScrollView positionRef={positionRef}>
                         <View className="w-full max-w-readable grow justify-center self-center px-8 pb-20">
                             <SavedText item={item} isCollapsible={false} />
                         </View>
@@ -117,7 +121,7 @@ export function SideBySideLayout(props: ItemLayoutProps): ReactElement {
                 className="border-s border-border"
                 style={{ width: DETAILS_COLUMN_WIDTH, paddingTop }}
             >
-                <DetailScrollView>
+                <DetailScrollView positionRef={media ? positionRef : undefined}>
                     <View className="px-6 pb-6 pt-2">{details}</View>
                 </DetailScrollView>
                 {actionBar}

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { ActionBar } from '@/components/ui/action-bar';
@@ -29,6 +29,7 @@ interface LoadedItemProps {
 function LoadedItem({ item, isCurrent, stepActions }: LoadedItemProps): ReactElement {
     const [pictureIndex, setPictureIndex] = useState(0);
     const [isViewerOpen, setIsViewerOpen] = useState(false);
+    const positionRef = useRef(0);
     const shareItem = useShareItem(item, item.attachments[pictureIndex]);
     const barActions = useBarActions(item, isCurrent, openViewer);
     const menuActions = useMenuActions(item);
@@ -44,6 +45,7 @@ function LoadedItem({ item, isCurrent, stepActions }: LoadedItemProps): ReactEle
             <Layout
                 item={item}
                 isCurrent={isCurrent}
+                positionRef={positionRef}
                 headerActions={{ menuActions, stepActions, onShare: shareItem }}
                 media={
                     item.kind !== 'text' && (

@@ -51,6 +51,8 @@ CREATE INDEX items_by_archive ON items (is_archived, sort_key) WHERE deleted_at 
 CREATE INDEX items_by_kind ON items (kind_filter, is_archived, sort_key) WHERE deleted_at IS NULL;
 CREATE INDEX items_by_color ON items (color, is_archived, sort_key) WHERE deleted_at IS NULL;
 CREATE INDEX items_by_topic ON items (topic_id, deleted_at, is_archived, sort_key);
+CREATE INDEX items_by_topic_and_kind ON items (topic_id, kind_filter, is_archived, sort_key)
+    WHERE deleted_at IS NULL;
 CREATE INDEX items_by_creation ON items (created_at) WHERE deleted_at IS NULL;
 CREATE INDEX items_to_classify ON items (sort_status, deleted_at) WHERE sort_status <> 'done';
 CREATE INDEX unread_screenshots ON items (deleted_at)
@@ -156,6 +158,7 @@ CREATE TABLE summaries (
     is_sampled INTEGER NOT NULL DEFAULT 0,
     created_at INTEGER
 );
+CREATE INDEX running_summaries ON summaries (state) WHERE state = 'running';
 
 CREATE TABLE settings (name TEXT PRIMARY KEY, is_enabled INTEGER NOT NULL) WITHOUT ROWID;
 

@@ -8,7 +8,6 @@ export type JobOutcome =
     | 'postpone';
 
 export interface JobAttempt extends Job {
-    isLastAttempt: boolean;
     /** Aborted when the runner stops. */
     signal: AbortSignal;
 }

@@ -1,5 +1,6 @@
 import maxBy from 'lodash/maxBy';
 import type { Services } from '@/services/services';
+import { dropJob } from '@/stores/db/drop-job';
 import {
     clearJobDelays,
     deleteJob,
@@ -63,19 +64,18 @@ export function startJobRunner(
     }
 
     async function runJob(job: Job, handler: JobHandler, signal: AbortSignal): Promise<void> {
-        const isLastAttempt = job.attemptCount + 1 >= MAX_ATTEMPT_COUNT;
-        const outcome = await handler
-            .runJob({ ...job, isLastAttempt, signal })
-            .catch((error): JobOutcome => {
-                logError(`The ${job.type} job of item ${job.itemId}`, error);
-                return 'retry';
-            });
+        const outcome = await handler.runJob({ ...job, signal }).catch((error): JobOutcome => {
+            logError(`The ${job.type} job of item ${job.itemId}`, error);
+            return 'retry';
+        });
         await store.write(async (transaction) => {
             if (outcome === 'postpone') {
                 const runAfter = transaction.time + FIRST_DELAY_MS;
                 await rescheduleJob(transaction, job.id, job.attemptCount, runAfter);
-            } else if (outcome === 'done' || isLastAttempt) {
+            } else if (outcome === 'done') {
                 await deleteJob(transaction, job.id);
+            } else if (job.attemptCount + 1 >= MAX_ATTEMPT_COUNT) {
+                await dropJob(transaction, job);
             }
         });
     }
@@ -90,6 +90,11 @@ export function startJobRunner(
             const next = await findRunnableJob();
             if (!next) break;
             const { job, handler } = next;
+            if (job.attemptCount >= MAX_ATTEMPT_COUNT) {
+                // The process died during the last attempt, and another could crash every launch.
+                await store.write((transaction) => dropJob(transaction, job));
+                continue;
+            }
             // The retry is stored first, so a job that kills the process still uses up an attempt.
             await store.write((transaction) => {
                 const runAfter = transaction.time + getRetryDelay(job.attemptCount);

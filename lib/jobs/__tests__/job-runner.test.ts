@@ -1,4 +1,5 @@
 import { insertItems } from '@/stores/db/insert-items';
+import { getItem } from '@/stores/db/item-queries';
 import { JOB_PRIORITIES } from '@/stores/db/jobs';
 import { addCleanup } from '@/test/cleanup';
 import { createTestServices, openTestStore } from '@/test/create-test-services';
@@ -13,6 +14,7 @@ async function createQueue(runJob, minimumPriority = JOB_PRIORITIES.bulk) {
     const handler = { getMinimumPriority: async () => minimumPriority, runJob: jest.fn(runJob) };
     return {
         ...services,
+        store,
         getStartedIds: () => handler.runJob.mock.calls.map(([job]) => job.itemId),
         addLink(id, { host = id, priority = JOB_PRIORITIES.newSave, ...fields } = {}) {
             const url = `https://${host}.example/${id}`;
@@ -132,4 +134,29 @@ test('retries at once on the next launch', async () => {
     await queue.startRunner().runDueJobs();
 
     expect(queue.getStartedIds()).toEqual(['a', 'a']);
+});
+
+test('drops a job whose every attempt killed the process', async () => {
+    const queue = await createQueue(async () => 'done');
+    await queue.addLink('a');
+    await queue.store.write((transaction) =>
+        transaction.runStatement('UPDATE jobs SET attempt_count = ?', [MAX_ATTEMPT_COUNT])
+    );
+
+    await queue.startRunner().runDueJobs();
+
+    expect(queue.getStartedIds()).toEqual([]);
+});
+
+test("ends the item's pending status when its job is dropped", async () => {
+    const queue = await createQueue(async () => 'retry');
+    await queue.addLink('a');
+    const runner = queue.startRunner();
+
+    for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex += 1) {
+        queue.clock.advanceTime(DAY_MS);
+        await runner.runDueJobs();
+    }
+
+    expect(await getItem(queue.store, 'a')).toMatchObject({ pageStatus: 'unreachable' });
 });

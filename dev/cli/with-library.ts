@@ -1,7 +1,9 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
+import { TEMPORARY_DIRECTORY } from '@/dev/node/file-store';
 import { type InboxImporter, startInboxImporter } from '@/lib/capture/inbox-importer';
+import { STAGING_DIRECTORY } from '@/lib/capture/inbox-paths';
 import { startStoreMaintenance } from '@/lib/maintenance/store-maintenance';
 import { openStore, type Store } from '@/stores/db/store';
 import { UsageError } from './command';
@@ -24,10 +26,19 @@ export async function withLibrary(
     if (dataDirectory === null) throw new UsageError('This command needs --data-directory');
     const lock = lockDirectory(dataDirectory);
     try {
-        await runWithStore(createCliServices(dataDirectory), run);
+        const services = createCliServices(dataDirectory);
+        await deletePartialFiles(services);
+        await runWithStore(services, run);
     } finally {
         lock.close();
     }
+}
+
+/** Deletes what a killed command was writing. Call it only while the directory is locked. */
+async function deletePartialFiles({ fileStore, shareInbox }: CliServices): Promise<void> {
+    await fileStore.deletePath(TEMPORARY_DIRECTORY);
+    await shareInbox.files.deletePath(TEMPORARY_DIRECTORY);
+    await shareInbox.files.deletePath(STAGING_DIRECTORY);
 }
 
 async function runWithStore(

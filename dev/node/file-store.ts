@@ -5,7 +5,8 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 import type { FileReader, FileStore, FileWriter } from '@/services/file-store';
 import { assertStorePath } from '@/utils/store-path';
 
-const TEMPORARY_DIRECTORY = '.tmp';
+/** Holds each file until its write is complete. */
+export const TEMPORARY_DIRECTORY = '.tmp';
 
 /** A `FileStore` over `rootDirectory`, which is created on the first write. URIs are `file:` URLs. */
 export function createNodeFileStore(rootDirectory: string): FileStore {

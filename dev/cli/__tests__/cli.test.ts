@@ -2,6 +2,8 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { parseOptions } from '@/dev/cli/command';
 import { createCliServices } from '@/dev/cli/services';
+import { withLibrary } from '@/dev/cli/with-library';
+import { createNodeFileStore } from '@/dev/node/file-store';
 import { createTemporaryDirectory } from '@/test/cleanup';
 import { openTestStore } from '@/test/create-test-services';
 import { insertTestItem, insertTestItems } from '@/test/insert-test-item';
@@ -93,3 +95,16 @@ test("an option's value may start with a dash", () => {
 test('an unknown option is refused', () => {
     expect(() => parseOptions(['--txet', 'a'], ['text'])).toThrow('Unknown option --txet');
 });
+
+test.each(['share/staging/entry/file-0.jpg', 'share/.tmp/partial', '.tmp/partial'])(
+    'the next command deletes %s, which a killed command left',
+    async (path) => {
+        const directory = createTemporaryDirectory();
+        const files = createNodeFileStore(directory);
+        await files.writeBytes(`data/${path}`, Uint8Array.of(1));
+
+        await withLibrary(join(directory, 'data'), async () => {});
+
+        expect(await files.getByteCount(`data/${path}`)).toBeNull();
+    }
+);

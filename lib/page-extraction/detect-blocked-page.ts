@@ -14,6 +14,10 @@ const CONSENT_TITLE_PATTERN =
     /^(?:before you continue|bevor sie (?:zu .+ weitergehen|fortfahren)|avant d.accéder|antes de (?:ir a|continuar)|we value your privacy|your privacy choices|cookie (?:consent|wall))/i;
 const LOGIN_TITLE_PATTERN =
     /^(?:log ?in|sign[ -]?in|anmelden|connexion|se connecter|iniciar sesión|accedi|entrar|вход|ログイン|登录|로그인)(?: (?:to|or|required|with)\b|\s*[|•·:/–-]|$)/i;
+const PARKED_TITLE_PATTERN =
+    /^\S{1,253}\.[a-z]{2,24} (?:domain )?(?:is|may be) for sale[.!]?(?:$| [|–-])|\bthis (?:domain(?: name)?|website) (?:is|may be) for sale/i;
+const PARKED_TEXT_PATTERN =
+    /buy this domain|this domain(?: name)? (?:(?:is|may be) for sale|is parked|has expired)|is parked free/i;
 const GATE_HOST_PATTERN = /^(?:consent|myprivacy|login|signin|accounts|sso)\./;
 const GATE_PATH_PATTERN =
     /\/(?:log-?in|sign[-_]?in|authwall|consent|cookiewall|captcha)(?:\.\w+)?\/?$/i;
@@ -25,9 +29,14 @@ function isGateUrl(url: string): boolean {
     );
 }
 
-/** Returns whether the page is a bot check, consent wall or login page. `text` is its main text. */
+/**
+ * Returns whether the page is a bot check, consent wall, login page or parked domain. `text` is its
+ * main text.
+ */
 export function isBlockedPage(declarations: PageDeclarations, text: string, url: string): boolean {
     const { documentTitle, hasPasswordField, meta } = declarations;
+    // A domain seller's page can be longer than the article that it replaces.
+    if (PARKED_TITLE_PATTERN.test(documentTitle)) return true;
     if (text.length > MAX_CONSENT_TEXT_LENGTH) return false;
     if (CONSENT_TITLE_PATTERN.test(documentTitle)) return true;
     if (text.length > MAX_CHALLENGE_TEXT_LENGTH) return false;
@@ -40,5 +49,6 @@ export function isBlockedPage(declarations: PageDeclarations, text: string, url:
     // A page that describes itself for sharing is the page that was asked for.
     if (meta.has('og:title')) return false;
     if (hasPasswordField && text.length < MAX_LOGIN_TEXT_LENGTH) return true;
-    return CHALLENGE_TEXT_PATTERN.test(`${documentTitle}\n${text}`);
+    const titleAndText = `${documentTitle}\n${text}`;
+    return CHALLENGE_TEXT_PATTERN.test(titleAndText) || PARKED_TEXT_PATTERN.test(titleAndText);
 }

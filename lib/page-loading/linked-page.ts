@@ -16,7 +16,8 @@ export interface LinkedPage extends Omit<ExtractedPage, 'oembedUrl' | 'isBlocked
 
 /**
  * `gone`: the site says that the page does not exist. `refused`: it answered with another error,
- * a bot check, a consent wall or a login page. `unreachable`: no answer arrived in time.
+ * a bot check, a consent wall, a login page or a parked domain. `unreachable`: no answer arrived in
+ * time.
  */
 export type PageFailure = 'gone' | 'refused' | 'unreachable';
 

@@ -1,5 +1,6 @@
 import { createHtml, createParagraphs, loadLink, PAGE_URL } from './page-fixtures';
 
+const STUB_PAGE = { body: createHtml({ title: 'Members only', body: '<p>Subscribe now.</p>' }) };
 const PARKED_PAGE = { body: createHtml({ title: 'For sale', body: '<p>Buy this domain.</p>' }) };
 
 describe('a refresh', () => {
@@ -17,7 +18,18 @@ describe('a refresh', () => {
     test.each([
         ['a server error', { status: 500, body: createHtml({ title: 'Error' }) }],
         ['status 404', { status: 404, body: '' }],
+        ['a stub', STUB_PAGE],
         ['a parked domain', PARKED_PAGE],
+        [
+            "a redirect to a domain seller's longer page",
+            {
+                finalUrl: 'https://seller.example/profile?d=ridges.example',
+                body: createHtml({
+                    title: 'Ridges.example is for sale | Seller',
+                    body: createParagraphs(30, 'domain'),
+                }),
+            },
+        ],
         [
             'a redirect to the home page',
             {
@@ -37,12 +49,21 @@ describe('a refresh', () => {
     });
 });
 
+test('a parked domain does not rename a link that has no text', async () => {
+    const link = await loadLink({ body: createHtml({ body: '<img src="ridge.jpg">' }) });
+    link.pageFetcher.setResponse(PAGE_URL, PARKED_PAGE);
+
+    await link.refreshPage();
+
+    expect(await link.readItem()).toMatchObject({ title: 'Ridge walks' });
+});
+
 describe('imported article text', () => {
     const bodyText = 'An imported sentence of six words. '.repeat(10);
     const importedLink = { bodyText, title: 'Imported', titleSource: 'user' } as const;
 
     test('stays when the page has less', async () => {
-        const link = await loadLink(PARKED_PAGE, importedLink);
+        const link = await loadLink(STUB_PAGE, importedLink);
 
         expect(await link.readText()).toBe(bodyText);
     });

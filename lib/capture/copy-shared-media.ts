@@ -14,6 +14,8 @@ const UNKNOWN_VIDEO_SIZE = { width: 16, height: 9 };
 
 export interface SharedMedia {
     kind: 'photo' | 'screenshot' | 'video';
+    /** The name of its file in the inbox entry. */
+    fileName: string;
     originalName: string | null;
     attachment: Attachment;
     thumbnail: Cover | null;
@@ -68,6 +70,7 @@ async function copySharedFile(
     const thumbnailPath = thumbnail?.path ?? null;
     return {
         kind: mediaType.category === 'video' ? 'video' : imageKind,
+        fileName: file.fileName,
         originalName: file.originalName ?? null,
         attachment: { id, localPath, thumbnailPath, width, height, mime: mediaType.mimeType },
         thumbnail,

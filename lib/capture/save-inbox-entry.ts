@@ -6,6 +6,7 @@
  * 3. One transaction writes the item and the entry's receipt. With the receipt, the caller only
  *    has to delete the entry.
  */
+import differenceBy from 'lodash/differenceBy';
 import { markInboxEntryImported } from '@/stores/db/inbox-receipts';
 import { insertItems } from '@/stores/db/insert-items';
 import { resaveItem } from '@/stores/db/item-edits';
@@ -16,9 +17,9 @@ import { claimFiles, reserveFiles } from '@/stores/db/unreferenced-files';
 import { getItemDirectory, getSharedPageHtmlPath } from '@/utils/media-paths';
 import type { CaptureContext } from './capture-context';
 import { storeProblem } from './capture-problems';
-import { copySharedMedia, getInboxFileType } from './copy-shared-media';
+import { copySharedMedia, getInboxFileType, type SharedMedia } from './copy-shared-media';
 import { clearAttempts } from './import-attempts';
-import { getEntryFilePath } from './inbox-paths';
+import { getEntryFilePath, QUARANTINE_DIRECTORY } from './inbox-paths';
 import { createItemContent, type ItemContent } from './item-content';
 import type { InboxEntry } from './read-inbox-entry';
 import { findRedeliveredItemId, getShareFingerprint, recordRecentShare } from './recent-shares';
@@ -84,6 +85,8 @@ async function saveNewShare(
         return { status: 'refused', reason: hadMedia ? 'unreadable' : 'unsupported' };
     }
 
+    await quarantineUnsavedFiles(context, share.entry, media);
+
     const savedLinkId = await findSavedLinkId(context, content);
     const hasPageHtml = await copyPageHtml(context, share.entry, content, savedLinkId ?? itemId);
     if (savedLinkId !== null) {
@@ -106,6 +109,20 @@ async function saveNewShare(
         await claimFiles(transaction, [getItemDirectory(itemId)]);
         return recordImport(transaction, share, { status: 'saved', itemId, failedFileCount });
     });
+}
+
+/** Keeps the files that are not in `media`, because the entry may hold their only copy. */
+async function quarantineUnsavedFiles(
+    { services }: CaptureContext,
+    { id, manifest }: InboxEntry,
+    media: readonly SharedMedia[]
+): Promise<void> {
+    const { files } = services.shareInbox;
+    for (const { fileName } of differenceBy(manifest.files, media, 'fileName')) {
+        const path = getEntryFilePath(id, fileName);
+        if (!(await files.getByteCount(path))) continue;
+        await files.copyFromUri(files.getUri(path), `${QUARANTINE_DIRECTORY}/${id}/${fileName}`);
+    }
 }
 
 async function findSavedLinkId(

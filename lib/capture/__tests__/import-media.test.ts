@@ -42,6 +42,17 @@ test('one unreadable photo of four is reported and the others are saved', async 
     expect(await importer.getProblems()).toEqual([{ reason: 'someFilesFailed', count: 1 }]);
 });
 
+test('an undecodable photo among readable ones is kept in quarantine', async () => {
+    const services = createTestServices();
+    const entryId = await deliverShare(services, { files: [DAMAGED_PHOTO, await createPhoto()] });
+
+    await launchImporter(services);
+
+    const { files } = services.shareInbox;
+    expect(await files.listDirectory(`quarantine/${entryId}`)).toEqual(['file-0']);
+    expect(await files.readBytes(`quarantine/${entryId}/file-0`)).toEqual(DAMAGED_PHOTO.bytes);
+});
+
 test('text with photos is their note', async () => {
     const { items } = await importShares({ text: 'At the lake', files: [await createPhoto()] });
 

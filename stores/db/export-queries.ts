@@ -6,6 +6,7 @@ import type { WriteSource } from './field-versions';
 import { selectObjects } from './item-queries';
 import type { Attachment, Cover } from './item-types';
 import type { SummaryContent } from './summaries';
+import type { NewTag } from './tags';
 import { type RowReader, selectValues } from './transaction';
 
 /** What the HTML and CSV exports say about a link or a saved text. */
@@ -45,7 +46,7 @@ export interface CompleteItem {
     ocrText: string | null;
     note: string | null;
     topic: { name: string | null; source: WriteSource } | null;
-    tags: { label: string; source: WriteSource; isRemoved: boolean }[];
+    tags: Required<NewTag>[];
     color: ItemColor | null;
     isArchived: boolean;
     readingPosition: number;
@@ -53,9 +54,13 @@ export interface CompleteItem {
     summary: SummaryContent | null;
 }
 
-export interface TopicRecord {
+export interface CompleteTopic {
+    id: string;
     name: string;
     createdBy: WriteSource;
+    /** The label keys of its current and former names, and of the topics merged into it. */
+    nameKeys: string[];
+    isDeleted: boolean;
 }
 
 const SELECTIONS = {
@@ -112,6 +117,7 @@ export function getCompleteItems(reader: RowReader, rowIds: number[]): Promise<C
                 json_object('name', ${TOPIC_NAME}, 'source', topic_source)),
             'tags', (
                 SELECT json_group_array(json_object('label', label, 'source', source,
+                    'replacedBy', replaced_by,
                     'isRemoved', ${toJsonBoolean('is_removed')}) ORDER BY position, label_key)
                 FROM tags WHERE tags.item_id = items.id),
             'attachments', (
@@ -130,6 +136,20 @@ export function getCompleteItems(reader: RowReader, rowIds: number[]): Promise<C
     );
 }
 
-export function getTopicRecords(reader: RowReader): Promise<TopicRecord[]> {
-    return reader.getRows('SELECT name, created_by AS createdBy FROM topics ORDER BY name_key');
+/** Returns the topics by name, and then the deleted ones. */
+export function getCompleteTopics(reader: RowReader): Promise<CompleteTopic[]> {
+    return selectObjects(
+        reader,
+        `WITH name_keys AS (
+            SELECT coalesce(resolved_id, topic_records.id) AS topic_id,
+                json_group_array(DISTINCT value ORDER BY value) AS keys_json
+            FROM topic_records, json_each(name_keys_json) GROUP BY topic_id)
+         SELECT json_object('id', id, 'name', coalesce(topics.name, records.name),
+            'createdBy', coalesce(topics.created_by, records.created_by),
+            'nameKeys', json(keys_json),
+            'isDeleted', ${toJsonBoolean('resolved_id IS NULL')}) AS json
+         FROM name_keys JOIN topic_records AS records ON records.id = topic_id
+            LEFT JOIN topics USING (id)
+         ORDER BY name_key NULLS LAST, id`
+    );
 }

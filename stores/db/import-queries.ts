@@ -1,6 +1,4 @@
-import type { TopicRecord } from './export-queries';
 import { createClockValue } from './hybrid-clock';
-import { findOrCreateTopic, findTopicIdByFormerName } from './topics';
 import { IN_JSON_ARRAY, type RowReader, type Transaction } from './transaction';
 
 export interface SavedText {
@@ -65,11 +63,4 @@ export async function backdateItems(
          ON CONFLICT DO UPDATE SET clock = excluded.clock`,
         [rowsJson]
     );
-}
-
-/** Creates `topic` unless it exists, or the user has renamed, merged or deleted it here. */
-export async function restoreTopic(transaction: Transaction, topic: TopicRecord): Promise<void> {
-    const successorId = await findTopicIdByFormerName(transaction, topic.name);
-    if (successorId !== undefined) return;
-    await findOrCreateTopic(transaction, topic.name, topic.createdBy);
 }

@@ -67,21 +67,21 @@ async function mergeFields(
 /**
  * Gives saved items the imported fields that they never had, or that only automation has written.
  * A value that the user set, cleared or removed has a version of at least the same rank, so it
- * stays. Returns the number of changed items.
+ * stays. Returns the ids of the changed items.
  */
 export async function mergeImportedItems(
     transaction: Transaction,
     items: readonly ImportedFields[]
-): Promise<number> {
+): Promise<string[]> {
     const ranksById = await getFieldRanks(
         transaction,
         items.map((item) => item.id)
     );
-    let changedCount = 0;
+    const changedIds: string[] = [];
     for (const item of items) {
         const ranks = ranksById.get(item.id);
-        if (ranks && (await mergeFields(transaction, item, ranks))) changedCount++;
+        if (ranks && (await mergeFields(transaction, item, ranks))) changedIds.push(item.id);
         await yieldWhenDue();
     }
-    return changedCount;
+    return changedIds;
 }

@@ -8,11 +8,8 @@ export interface NewTag {
     label: string;
     source: WriteSource;
     isRemoved?: boolean;
-}
-
-interface TagWrite extends NewTag {
     /** For a removal throughout the library: the tag's new label, or '' when it was deleted. */
-    replacedBy?: string;
+    replacedBy?: string | null;
 }
 
 export type TagRow = {
@@ -22,6 +19,7 @@ export type TagRow = {
     position: number;
     source: WriteSource;
     is_removed: boolean;
+    replaced_by: string | null;
 };
 
 /** Each tag of an item is versioned as a field group of its own. */
@@ -38,6 +36,7 @@ export function createTagRows(itemId: string, tags: readonly NewTag[]): TagRow[]
         position,
         source: tag.source,
         is_removed: tag.isRemoved ?? false,
+        replaced_by: tag.replacedBy ?? null,
     }));
     return uniqBy(rows, 'label_key').filter((row) => row.label !== '');
 }
@@ -49,7 +48,7 @@ export function createTagRows(itemId: string, tags: readonly NewTag[]): TagRow[]
 export async function writeTag(
     transaction: Transaction,
     itemIds: readonly string[],
-    { label, source, isRemoved = false, replacedBy }: TagWrite,
+    { label, source, isRemoved = false, replacedBy }: NewTag,
     { isUserEdit } = { isUserEdit: source === 'user' }
 ): Promise<void> {
     const labelKey = getLabelKey(label);

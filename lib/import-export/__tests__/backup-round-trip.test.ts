@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import omit from 'lodash/omit';
-import { getTopicRecords } from '@/stores/db/export-queries';
+import { getCompleteTopics } from '@/stores/db/export-queries';
 import { getItemBlocks, getItems, getItemText } from '@/stores/db/item-queries';
 import { getSummary, setSummaryContent } from '@/stores/db/summaries';
 import { findOrCreateTopic } from '@/stores/db/topics';
@@ -90,7 +90,7 @@ async function describeLibrary(library: TestLibrary) {
             files: await Promise.all(paths.map((path) => services.fileStore.readBytes(path))),
         });
     }
-    return { completeItems, items, topics: await getTopicRecords(store) };
+    return { completeItems, items, topics: await getCompleteTopics(store) };
 }
 
 test('restoring a backup reproduces every item, topic, tag and file', async () => {

@@ -114,6 +114,18 @@ test('brings a purged photo back once, however often it is restored', async () =
     expect(await library.services.fileStore.readBytes(localPath)).toEqual(PHOTO_BYTES);
 });
 
+test('restores the missing file of an item that is already saved', async () => {
+    const library = await openTestLibrary();
+    const { localPath } = await insertPhoto(library);
+    const backup = await exportContent(library, 'zip');
+    await library.services.fileStore.deletePath(localPath);
+
+    const report = await importContent(library, backup);
+
+    expect(await library.services.fileStore.readBytes(localPath)).toEqual(PHOTO_BYTES);
+    expect(report).toMatchObject({ alreadySavedCount: 1, updatedCount: 1 });
+});
+
 test('restores a backup that was zipped again inside a directory', async () => {
     const library = await openTestLibrary();
 

@@ -6,6 +6,7 @@ import { addCleanup } from '@/test/cleanup';
 import { createTestServices } from '@/test/create-test-services';
 import { createFakeCloud } from '@/test/fakes/sync-store';
 import { insertTestItem } from '@/test/insert-test-item';
+import { hasFile, insertTestPhoto, openDevicePair } from '@/test/sync-device';
 import { getMediaPath } from '@/utils/media-paths';
 import {
     exportContent,
@@ -89,4 +90,33 @@ test("a purged link's restored cover reaches another device", async () => {
 
     const [item] = await readAllItems(tablet);
     expect(await tablet.services.fileStore.readBytes(item?.cover?.path ?? '')).toEqual(COVER_BYTES);
+});
+
+test('a restore on a second device leaves each item once, with its note and files', async () => {
+    const { phone, tablet, syncBoth } = await openDevicePair();
+    await insertTestItem(phone.store, { url, note: 'A link', createdAt: 3000 });
+    await insertTestItem(phone.store, { kind: 'text', note: 'A text', createdAt: 2000 });
+    const { localPath } = await insertTestPhoto(phone, { note: 'A photo', createdAt: 1000 });
+
+    await importContent(tablet, await exportContent(phone, 'zip'));
+    await syncBoth();
+
+    for (const device of [phone, tablet]) {
+        const notes = (await device.getItems()).map((item) => item.note);
+        expect(notes).toEqual(['A link', 'A text', 'A photo']);
+        expect(await hasFile(device, localPath)).toBe(true);
+    }
+});
+
+test('a restore supplies a file that the cloud never received, and uploads it', async () => {
+    const { phone, tablet, syncBoth } = await openDevicePair();
+    const { localPath } = await insertTestPhoto(phone);
+    const backup = await exportContent(phone, 'zip');
+    await phone.services.fileStore.deletePath(localPath);
+    await syncBoth();
+
+    await importContent(tablet, backup);
+    await syncBoth();
+
+    expect(await hasFile(phone, localPath)).toBe(true);
 });

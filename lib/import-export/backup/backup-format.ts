@@ -1,6 +1,6 @@
 /** The backup format that docs/import-export.md describes. Old versions must stay readable. */
 import { z } from 'zod';
-import type { CompleteItem, TopicRecord } from '@/stores/db/export-queries';
+import type { CompleteItem, CompleteTopic } from '@/stores/db/export-queries';
 import { TITLE_SOURCES } from '@/stores/db/field-groups';
 import { ITEM_COLORS } from '@/utils/item-colors';
 import { ITEM_KINDS } from '@/utils/item-kinds';
@@ -24,9 +24,12 @@ const pixelCount = z.number().nonnegative();
 const source = z.enum(['auto', 'user']);
 
 export const topicSchema = z.object({
+    id,
     name: z.string(),
     createdBy: source,
-}) satisfies z.ZodType<TopicRecord>;
+    nameKeys: z.array(z.string()),
+    isDeleted: z.boolean(),
+}) satisfies z.ZodType<CompleteTopic>;
 
 /** `blocks` can be long, so the reader validates its elements in time slices. */
 export const itemSchema = z.object({
@@ -51,7 +54,9 @@ export const itemSchema = z.object({
     ocrText: text,
     note: text,
     topic: z.object({ name: text, source }).nullable(),
-    tags: z.array(z.object({ label: z.string(), source, isRemoved: z.boolean() })),
+    tags: z.array(
+        z.object({ label: z.string(), source, isRemoved: z.boolean(), replacedBy: text })
+    ),
     color: z.enum(ITEM_COLORS).nullable(),
     isArchived: z.boolean(),
     readingPosition: z.number(),
@@ -71,7 +76,10 @@ export const itemSchema = z.object({
 }) satisfies z.ZodType<Omit<CompleteItem, 'blocks'>>;
 
 /** Returns the paths of an item's files. Each is also the name of its entry in the archive. */
-export function getItemFilePaths({ cover, attachments }: CompleteItem): string[] {
+export function getItemFilePaths({
+    cover,
+    attachments,
+}: Pick<CompleteItem, 'cover' | 'attachments'>): string[] {
     const paths = attachments.flatMap(({ localPath, thumbnailPath }) => [localPath, thumbnailPath]);
     return [...new Set([...paths, cover?.path].flatMap((path) => path ?? []))];
 }

@@ -9,7 +9,7 @@ import {
 } from '@/lib/import-export/import/import-plan';
 import type { RowIssue } from '@/lib/import-export/import-record';
 import type { TransferContext } from '@/lib/import-export/transfer-context';
-import { restoreTopic } from '@/stores/db/import-queries';
+import { restoreTopics } from '@/stores/db/restore-topics';
 import { matchBackupRows } from './match-backup-rows';
 import type { Backup, BackupRow } from './read-backup';
 import { restoreBatch } from './restore-batch';
@@ -33,9 +33,7 @@ async function* restoreBackup(
     const report = { ...createEmptyReport(), skippedRows };
     yield { ...report };
     for await (const topics of splitIntoBatches(backup.readTopics(), ({ name }) => name.length)) {
-        await context.store.write(async (transaction) => {
-            for (const topic of topics) await restoreTopic(transaction, topic);
-        });
+        await context.store.write((transaction) => restoreTopics(transaction, topics));
     }
     for await (const rows of readBatches(backup, [])) {
         const batchReport = await restoreBatch(context, backup, rows);

@@ -12,7 +12,7 @@ import {
     type ZipEntry,
 } from '@/lib/import-export/zip/zip-reader';
 import type { FileStore } from '@/services/file-store';
-import type { CompleteItem, TopicRecord } from '@/stores/db/export-queries';
+import type { CompleteItem, CompleteTopic } from '@/stores/db/export-queries';
 import { type ContentBlock, contentBlockSchema } from '@/utils/content-blocks';
 import { LIMITS } from '@/utils/limits';
 import { yieldWhenDue } from '@/utils/time-slicing';
@@ -37,7 +37,7 @@ export interface BackupRow {
 export interface Backup {
     /** Yields the valid items. Each line that holds none is added to `skippedRows`. */
     readItems(skippedRows: RowIssue[]): AsyncGenerator<BackupRow>;
-    readTopics(): AsyncGenerator<TopicRecord>;
+    readTopics(): AsyncGenerator<CompleteTopic>;
     /** Throws `damagedArchive` when the entry is missing or fails its checksum. */
     readFile(entryName: string): AsyncGenerator<Uint8Array>;
 }

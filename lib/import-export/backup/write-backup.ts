@@ -7,7 +7,7 @@ import {
 } from '@/lib/import-export/export/export-batches';
 import type { TransferContext } from '@/lib/import-export/transfer-context';
 import { createZipWriter, type ZipWriter } from '@/lib/import-export/zip/zip-writer';
-import { getCompleteItems, getExportRowIds, getTopicRecords } from '@/stores/db/export-queries';
+import { getCompleteItems, getCompleteTopics, getExportRowIds } from '@/stores/db/export-queries';
 import { readChunks } from '@/utils/file-chunks';
 import {
     BACKUP_FORMAT,
@@ -46,7 +46,7 @@ async function writeEntries(
     }
 
     async function* formatTopicLines(): AsyncGenerator<string> {
-        for (const topic of await getTopicRecords(store)) yield `${JSON.stringify(topic)}\n`;
+        for (const topic of await getCompleteTopics(store)) yield `${JSON.stringify(topic)}\n`;
     }
 
     async function* readFile(path: string, fileIndex: number): AsyncGenerator<Uint8Array> {

@@ -123,8 +123,8 @@ async function* importRecords(
                 transaction,
                 newItems.map(({ id, createdAt }) => ({ id, updatedAt: createdAt }))
             );
-            const updatedCount = await mergeImportedItems(transaction, savedItems);
-            return { addedCount: newItems.length, updatedCount };
+            const updatedIds = await mergeImportedItems(transaction, savedItems);
+            return { addedCount: newItems.length, updatedCount: updatedIds.length };
         });
         report.addedCount += counts.addedCount;
         report.alreadySavedCount += batch.length - counts.addedCount;

@@ -76,6 +76,20 @@ export async function finishTransfer(
     else transaction.reportChange(['files', 'jobs'], [row.itemId]);
 }
 
+/** For a file that arrived from a backup. It is uploaded instead, because the cloud may lack it. */
+export async function cancelDownload(
+    transaction: Transaction,
+    itemId: string,
+    path: string
+): Promise<void> {
+    await transaction.runStatement(
+        `UPDATE media_files SET state = 'toUpload', attempt_count = 0, retry_time = 0
+         WHERE item_id = ? AND path = ? AND state = 'toDownload'`,
+        [itemId, path]
+    );
+    transaction.reportChange(['files', 'jobs', 'pendingChanges'], [itemId]);
+}
+
 export function rescheduleTransfer(
     transaction: Transaction,
     { name, state, attemptCount }: MediaTransfer,

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupedRow, GroupedSection, IconTile } from '@/components/ui/grouped-list';
 import { ScreenScrollView } from '@/components/ui/screen';
+import { StepHeading } from '@/components/ui/step-heading';
 import { useAction } from '@/hooks/use-action';
 import { useLibraryCounts } from '@/hooks/use-library-counts';
 import { useServices } from '@/hooks/use-services';
@@ -14,7 +15,6 @@ import { EXPORT_FORMATS } from '@/lib/import-export/export/export-library';
 import { useTransfers } from '@/lib/import-export/hooks/use-transfers';
 import { FORMAT_TILES } from './format-tiles';
 import { ProgressStep } from './progress-step';
-import { StepHeading } from './step-heading';
 import { StepLayout } from './step-layout';
 
 type ExportStep<Step extends ExportState['step']> = Extract<ExportState, { step: Step }>;

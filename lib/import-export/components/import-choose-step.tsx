@@ -3,9 +3,9 @@ import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupedRow, GroupedSection, IconTile } from '@/components/ui/grouped-list';
+import { StepHeading } from '@/components/ui/step-heading';
 import { useChooseFile } from '@/lib/import-export/hooks/use-choose-file';
 import { FORMAT_TILES } from './format-tiles';
-import { StepHeading } from './step-heading';
 import { StepLayout } from './step-layout';
 
 const SOURCE_GROUPS = [

@@ -2,11 +2,11 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupedRow, GroupedSection } from '@/components/ui/grouped-list';
+import { StepHeading } from '@/components/ui/step-heading';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useTransfers } from '@/lib/import-export/hooks/use-transfers';
 import type { ImportStep } from '@/lib/import-export/import/import-state';
 import { DATE_ORDERS, parseDate } from '@/lib/import-export/parsing/dates';
-import { StepHeading } from './step-heading';
 import { StepLayout } from './step-layout';
 
 export function ImportDateOrderStep({

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GroupedSection } from '@/components/ui/grouped-list';
+import { StepHeading } from '@/components/ui/step-heading';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/hooks/use-action';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -12,7 +13,6 @@ import type { ImportPreview, SampleItem } from '@/lib/import-export/import/impor
 import type { ImportStep } from '@/lib/import-export/import/import-state';
 import { getUrlHost } from '@/utils/url-host';
 import { CountSection } from './count-section';
-import { StepHeading } from './step-heading';
 import { StepLayout } from './step-layout';
 
 const APP_NAMES = {

@@ -4,6 +4,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { StepHeading } from '@/components/ui/step-heading';
 import { Text } from '@/components/ui/text';
 import { useOpenLibrary } from '@/hooks/use-app-navigation';
 import { useScreenMargin } from '@/hooks/use-window-size';
@@ -12,7 +13,6 @@ import { getOutcome, type ImportStep } from '@/lib/import-export/import/import-s
 import type { RowIssue } from '@/lib/import-export/import-record';
 import { mergeClasses } from '@/theme/merge-classes';
 import { CountSection } from './count-section';
-import { StepHeading } from './step-heading';
 import { StepActions } from './step-layout';
 
 interface IssueRowProps {

@@ -2,13 +2,13 @@ import Download from 'lucide-react-native/icons/download';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StepHeading } from '@/components/ui/step-heading';
 import { useChooseFile } from '@/lib/import-export/hooks/use-choose-file';
 import { useTransfers } from '@/lib/import-export/hooks/use-transfers';
 import { getProcessedCount, type ImportStep } from '@/lib/import-export/import/import-state';
 import { LIMITS } from '@/utils/limits';
 import { CountSection } from './count-section';
 import { ProgressStep } from './progress-step';
-import { StepHeading } from './step-heading';
 import { StepLayout } from './step-layout';
 
 const LIMIT_MEGABYTES = LIMITS.importByteCount / 2 ** 20;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { IconComponent } from '@/components/ui/icon';
 import { ProgressBar } from '@/components/ui/progress-bar';
+import { StepHeading } from '@/components/ui/step-heading';
 import { Text } from '@/components/ui/text';
 import { useOpenLibrary } from '@/hooks/use-app-navigation';
-import { StepHeading } from './step-heading';
 import { StepLayout } from './step-layout';
 
 interface ProgressStepProps {

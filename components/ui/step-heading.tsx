@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { Icon, type IconComponent } from '@/components/ui/icon';
-import { Spinner } from '@/components/ui/spinner';
-import { Text } from '@/components/ui/text';
 import { mergeClasses } from '@/theme/merge-classes';
+import { Icon, type IconComponent } from './icon';
+import { Spinner } from './spinner';
+import { Text } from './text';
 
 const TONES = {
     neutral: { className: 'bg-card', color: 'accent' },

@@ -1,4 +1,4 @@
-import { BLOCK_BATCH_SIZE, type ContentBlock } from '@/utils/content-blocks';
+import { BLOCK_BATCH_SIZE, type ContentBlock, contentBlockSchema } from '@/utils/content-blocks';
 import { yieldWhenDue } from '@/utils/time-slicing';
 import type { Item, ItemCard } from './item-types';
 import { IN_JSON_ARRAY, type RowReader } from './transaction';
@@ -83,13 +83,15 @@ export async function getItemText(reader: RowReader, itemId: string): Promise<st
 export async function getItemBlocks(reader: RowReader, itemId: string): Promise<ContentBlock[]> {
     const rows = await reader.getRows<{ json: string }>(
         `SELECT json_group_array(json(value) ORDER BY key) AS json
-         FROM item_texts, json_each(blocks_json) WHERE item_id = ?
+         FROM item_texts, json_each(blocks_json) WHERE item_id = ? AND type = 'object'
          GROUP BY key / ${BLOCK_BATCH_SIZE} ORDER BY key / ${BLOCK_BATCH_SIZE}`,
         [itemId]
     );
     const blocks: ContentBlock[] = [];
     for (const row of rows) {
-        blocks.push(...JSON.parse(row.json));
+        // Sync stores blocks unchecked, and a newer version may add types.
+        const values: unknown[] = JSON.parse(row.json);
+        blocks.push(...values.flatMap((value) => contentBlockSchema.safeParse(value).data ?? []));
         await yieldWhenDue();
     }
     return blocks;

@@ -7,11 +7,14 @@ import { entitlementSchema } from '@/stores/db/entitlement';
 import { FIELD_GROUP_SCHEMAS } from '@/stores/db/field-groups';
 import type { FieldVersion } from '@/stores/db/field-versions';
 import { CLOCK_VALUE_PATTERN } from '@/stores/db/hybrid-clock';
+import { parseWebUrl } from '@/utils/web-url';
 
 /** Ids and file names become path segments, so none can hold a separator or start with a dot. */
 const id = z.string().regex(/^\w[\w-]{0,63}$/);
 const fileName = z.string().regex(/^\w[\w.-]{0,127}$/);
 
+/** A time that a `Date` can hold. Formatting any other one throws. */
+const time = z.int().min(-8.64e15).max(8.64e15);
 const clock = z.string().regex(CLOCK_VALUE_PATTERN);
 const source = z.enum(['auto', 'user']);
 const replicaId = z.string().regex(/^[\da-f]{12}$/);
@@ -37,6 +40,11 @@ const attachment = z.object({
 /** The value of each field group in a record. Paths are relative to the item's directory. */
 export const SYNCED_GROUP_SCHEMAS = {
     ...FIELD_GROUP_SCHEMAS,
+    origin: FIELD_GROUP_SCHEMAS.origin.extend({
+        url: z.string().refine(parseWebUrl).nullable(),
+        createdAt: time,
+    }),
+    saved: z.object({ lastSavedAt: time }),
     page: FIELD_GROUP_SCHEMAS.page.extend({ coverPath: fileName.nullable() }),
     /** The time of a deletion does not travel, because the sender's clock may be wrong. */
     deleted: z.object({ isDeleted: z.literal([0, 1]) }),

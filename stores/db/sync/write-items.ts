@@ -106,8 +106,12 @@ async function writeTextRows(
         const { id, fields } = change.after;
         if (hasChanged(change, 'text')) {
             const { bodyText = null, blocksJson = null, wordCount = 0 } = fields.text?.value ?? {};
+            // Invalid JSON would fail every query that reads the blocks, a backup's included.
             await transaction.runStatement(
-                'UPDATE item_texts SET body_text = ?, blocks_json = ?, word_count = ? WHERE item_id = ?',
+                `UPDATE item_texts SET body_text = ?,
+                    blocks_json = (SELECT text FROM (SELECT ? AS text) WHERE json_valid(text)),
+                    word_count = ?
+                 WHERE item_id = ?`,
                 [bodyText, blocksJson, wordCount, id]
             );
         }

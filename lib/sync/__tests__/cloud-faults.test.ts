@@ -1,11 +1,13 @@
 import { cpSync } from 'node:fs';
 import { OtherAccountError, switchAccount } from '@/lib/sync/sync-session';
 import { setItemNote, setItemsColor } from '@/stores/db/item-edits';
+import { purgeItems } from '@/stores/db/purge';
 import { getConflictingNotes } from '@/stores/db/sync/note-versions';
 import { createTestServices } from '@/test/create-test-services';
 import { createFakeCloud, type FakeCloud } from '@/test/fakes/sync-store';
-import { insertTestItem } from '@/test/insert-test-item';
+import { insertTestItem, insertTestItems } from '@/test/insert-test-item';
 import {
+    getCloudText,
     hasFile,
     insertTestPhoto,
     openDevicePair,
@@ -205,5 +207,38 @@ describe("a device restored from another's system backup", () => {
         await copy.sync();
 
         expect([...cloud.changeFiles.keys()]).toEqual(expect.arrayContaining(originalNames));
+    });
+});
+
+describe('during an upload', () => {
+    function runDuringNextUpload({ services }: SyncDevice, run: () => Promise<unknown>) {
+        const { pushChanges } = services.syncStore;
+        jest.spyOn(services.syncStore, 'pushChanges').mockImplementationOnce(
+            async (name, bytes) => {
+                await run();
+                await pushChanges(name, bytes);
+            }
+        );
+    }
+
+    test('an edit of the uploaded item stays queued', async () => {
+        const { phone, tablet, syncBoth } = await openDevicePair();
+        const itemId = await insertTestItem(phone.store);
+        runDuringNextUpload(phone, () => phone.write(setItemsColor, [itemId], 'red'));
+
+        await syncBoth();
+
+        expect(await tablet.getItem(itemId)).toMatchObject({ color: 'red' });
+    });
+
+    test('a purge of the uploaded item still takes it out of the cloud', async () => {
+        const { cloud, phone, syncBoth } = await openDevicePair();
+        await insertTestItems(phone.store, 3);
+        const itemId = await insertTestItem(phone.store, { title: 'Figs', deletedAt: 1000 });
+        runDuringNextUpload(phone, () => phone.write(purgeItems, [itemId]));
+
+        await syncBoth();
+
+        expect(getCloudText(cloud)).not.toContain('Figs');
     });
 });

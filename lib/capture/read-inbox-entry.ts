@@ -5,6 +5,7 @@ import {
     type InboxManifest,
     inboxManifestSchema,
 } from '@/utils/inbox-manifest';
+import { parseJsonOrNull } from '@/utils/parse-json';
 import { getEntryFilePath, MANIFEST_FILE_NAME } from './inbox-paths';
 
 const newerManifestSchema = z.object({ version: z.number().gt(INBOX_FORMAT_VERSION) });
@@ -22,16 +23,8 @@ export async function readInboxEntry(
     const path = getEntryFilePath(entryId, MANIFEST_FILE_NAME);
     if ((await files.getByteCount(path)) === null) return 'unreadable';
 
-    const json = parseJson(new TextDecoder().decode(await files.readBytes(path)));
+    const json = parseJsonOrNull(new TextDecoder().decode(await files.readBytes(path)));
     if (newerManifestSchema.safeParse(json).success) return 'newerVersion';
     const { data: manifest } = inboxManifestSchema.safeParse(json);
     return manifest ? { id: entryId, manifest } : 'unreadable';
-}
-
-function parseJson(text: string): unknown {
-    try {
-        return JSON.parse(text);
-    } catch {
-        return null;
-    }
 }

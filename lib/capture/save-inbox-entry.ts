@@ -6,6 +6,7 @@
  * 3. One transaction writes the item and the entry's receipt. With the receipt, the caller only
  *    has to delete the entry.
  */
+
 import differenceBy from 'lodash/differenceBy';
 import { markInboxEntryImported } from '@/stores/db/inbox-receipts';
 import { insertItems } from '@/stores/db/insert-items';
@@ -15,6 +16,7 @@ import { findItemIdsByLinkKey } from '@/stores/db/item-queries';
 import type { Transaction } from '@/stores/db/transaction';
 import { claimFiles, reserveFiles } from '@/stores/db/unreferenced-files';
 import { getItemDirectory, getSharedPageHtmlPath } from '@/utils/media-paths';
+import { getPreferredLanguageTag } from '@/utils/preferred-language';
 import type { CaptureContext } from './capture-context';
 import { storeProblem } from './capture-problems';
 import { copySharedMedia, getInboxFileType, type SharedMedia } from './copy-shared-media';
@@ -102,7 +104,7 @@ async function saveNewShare(
     for (const { attachment } of content.attachments ? [] : media) {
         await services.fileStore.deletePath(attachment.localPath);
     }
-    const [language = 'en'] = services.device.getLanguageTags();
+    const language = getPreferredLanguageTag(services.device);
     return store.write(async (transaction) => {
         const item = { ...content, id: itemId, language, createdAt: share.savedTime };
         await insertItems(transaction, [item]);

@@ -1,4 +1,5 @@
 import { decodeHTML } from 'entities/decode';
+import { parseJsonOrNull } from '@/utils/parse-json';
 import { yieldWhenDue } from '@/utils/time-slicing';
 import { collapseWhitespace } from './text';
 
@@ -13,21 +14,13 @@ function isEntity(value: unknown): value is Entity {
     return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-function parseJson(source: string): unknown {
-    try {
-        // Many sites put raw line breaks inside strings, which JSON forbids.
-        return JSON.parse(source.replaceAll('\n', ' '));
-    } catch {
-        return null;
-    }
-}
-
 /** Returns the entities that describe the page: top-level ones and their `mainEntity`. */
 export async function parseEntities(sources: string[]): Promise<Entity[]> {
     const entities: Entity[] = [];
     for (const source of sources.slice(0, MAX_ENTITY_COUNT)) {
         if (source.length > MAX_SOURCE_LENGTH) continue;
-        const topLevelEntities = [parseJson(source)]
+        // Many sites put raw line breaks inside strings, which JSON forbids.
+        const topLevelEntities = [parseJsonOrNull(source.replaceAll('\n', ' '))]
             .flat()
             .flatMap((value) => (isEntity(value) ? [value, value['@graph']].flat() : []))
             .filter(isEntity)

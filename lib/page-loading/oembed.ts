@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseJsonOrNull } from '@/utils/parse-json';
 import { parseWebUrl } from '@/utils/web-url';
 import type { PageServices } from './page-context';
 import { isSuccessful, sendRequest } from './requests';
@@ -31,9 +32,6 @@ export async function fetchOembed(
         signal,
     });
     if (!response || !isSuccessful(response)) return null;
-    try {
-        return oembedSchema.parse(JSON.parse(new TextDecoder().decode(response.bytes)));
-    } catch {
-        return null;
-    }
+    const json = parseJsonOrNull(new TextDecoder().decode(response.bytes));
+    return oembedSchema.safeParse(json).data ?? null;
 }

@@ -1,9 +1,8 @@
 import isEqual from 'lodash/isEqual';
 import type { Services } from '@/services/services';
-import type { Unsubscribe } from '@/services/subscription';
 import type { Store } from '@/stores/db/store';
 import { clearTransferDelays } from '@/stores/db/sync/media-queue';
-import { createEmitter } from '@/utils/emitter';
+import { createObservableState, type ObservableState } from '@/utils/observable-state';
 import { createSerialTask } from '@/utils/serial-task';
 import { createFileBackoff } from './file-backoff';
 import { createMediaTask } from './media-task';
@@ -30,9 +29,7 @@ const RUN_KINDS = {
 } as const;
 type RunKind = (typeof RUN_KINDS)[keyof typeof RUN_KINDS];
 
-export interface SyncController {
-    getState(): SyncState;
-    subscribe(listener: () => void): Unsubscribe;
+export interface SyncController extends ObservableState<SyncState> {
     /** Resolves when the change files and the due media files are done, or a problem is set. */
     syncNow(): Promise<void>;
     /** Like `syncNow`, but keeps the retry delays and lists no media files. */
@@ -51,21 +48,18 @@ export function startSyncController(
     store: Store
 ): SyncController {
     const { appLifecycle, clock, networkMonitor, syncStore } = services;
-    const stateChanges = createEmitter();
+    const [state, setState] = createObservableState(INITIAL_SYNC_STATE);
     const fileBackoff = createFileBackoff(clock);
     const changesTask = createSerialTask('Sync', runRequestedKind);
     const mediaTask = createMediaTask({ services, store }, updateState);
-    let state = INITIAL_SYNC_STATE;
     let requestedKind: RunKind = RUN_KINDS.push;
     let currentRun = Promise.resolve();
     let cancelPushTimer: (() => void) | undefined;
     let cancelPeriodicTimer: (() => void) | undefined;
 
     function updateState(update: Partial<SyncState>): void {
-        const nextState = { ...state, ...update };
-        if (isEqual(nextState, state)) return;
-        state = nextState;
-        stateChanges.emit();
+        const nextState = { ...state.getState(), ...update };
+        if (!isEqual(nextState, state.getState())) setState(nextState);
     }
 
     function requestRun(kind: RunKind): void {
@@ -152,8 +146,7 @@ export function startSyncController(
     requestRun(RUN_KINDS.resumed);
 
     return {
-        getState: () => state,
-        subscribe: stateChanges.subscribe,
+        ...state,
         syncNow,
         runPeriodicSync() {
             requestRun(RUN_KINDS.periodic);

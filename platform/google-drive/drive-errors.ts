@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseJsonOrNull } from '@/utils/parse-json';
 import { SyncStoreError } from '@/utils/sync-store-error';
 
 /** A failure that a later attempt may not meet: no response, a rate limit or a server error. */
@@ -26,11 +27,8 @@ const errorBodySchema = z.object({
 
 /** Returns `null` when the body is not JSON that matches `schema`. */
 export function parseJsonBody<Body>(response: DriveResponse, schema: z.ZodType<Body>): Body | null {
-    try {
-        return schema.parse(JSON.parse(new TextDecoder().decode(response.bytes)));
-    } catch {
-        return null;
-    }
+    const json = parseJsonOrNull(new TextDecoder().decode(response.bytes));
+    return schema.safeParse(json).data ?? null;
 }
 
 /** See https://developers.google.com/workspace/drive/api/guides/handle-errors. */

@@ -6,6 +6,7 @@ import type { Device } from '@/services/device';
 import type { LocalModel, ModelStatus } from '@/services/local-model';
 import { getErrorCode } from '@/utils/error-code';
 import { ModelError, type ModelErrorReason } from '@/utils/model-error';
+import { getPreferredLanguageTag } from '@/utils/preferred-language';
 import { createClassificationRequest, createSummaryRequest } from './prompts';
 import { parseClassification, parsePoints } from './replies';
 
@@ -20,7 +21,7 @@ export function createLocalModel(
     device: Pick<Device, 'getLanguageTags'>
 ): LocalModel {
     async function getStatus(): Promise<ModelStatus> {
-        const [languageTag = 'en'] = device.getLanguageTags();
+        const languageTag = getPreferredLanguageTag(device);
         try {
             return await languageModel.getStatus(languageTag);
         } catch (error) {

@@ -15,6 +15,7 @@ import type { FileStore } from '@/services/file-store';
 import type { CompleteItem, CompleteTopic } from '@/stores/db/export-queries';
 import { type ContentBlock, contentBlockSchema } from '@/utils/content-blocks';
 import { LIMITS } from '@/utils/limits';
+import { parseJsonOrNull } from '@/utils/parse-json';
 import { yieldWhenDue } from '@/utils/time-slicing';
 import {
     BACKUP_VERSION,
@@ -42,16 +43,8 @@ export interface Backup {
     readFile(entryName: string): AsyncGenerator<Uint8Array>;
 }
 
-function parseJsonLine(line: string): unknown {
-    try {
-        return JSON.parse(line);
-    } catch {
-        return undefined;
-    }
-}
-
 async function parseItem(line: string): Promise<CompleteItem | null> {
-    const { data: item } = itemSchema.safeParse(parseJsonLine(line));
+    const { data: item } = itemSchema.safeParse(parseJsonOrNull(line));
     if (!item) return null;
     const blocks: ContentBlock[] = [];
     for (const value of item.blocks ?? []) {
@@ -111,7 +104,7 @@ export async function findBackup(fileStore: FileStore, path: string): Promise<Ba
 
     let manifestText = '';
     for await (const text of readText(MANIFEST_ENTRY)) manifestText += text;
-    const { data: manifest } = manifestSchema.safeParse(parseJsonLine(manifestText));
+    const { data: manifest } = manifestSchema.safeParse(parseJsonOrNull(manifestText));
     if (!manifest) throw createDamageError(`entry "${MANIFEST_ENTRY}" is not a backup manifest`);
     if (manifest.version > BACKUP_VERSION) {
         throw new ImportError(
@@ -143,7 +136,7 @@ export async function findBackup(fileStore: FileStore, path: string): Promise<Ba
             let rowCount = 0;
             for await (const line of splitLines(readText(TOPICS_ENTRY))) {
                 assertImportRowCount(++rowCount);
-                const { data: topic } = topicSchema.safeParse(parseJsonLine(line));
+                const { data: topic } = topicSchema.safeParse(parseJsonOrNull(line));
                 if (topic) yield topic;
             }
         },

@@ -11,6 +11,7 @@ import { mergeImportedItems } from '@/stores/db/merge-imported-items';
 import type { RowReader } from '@/stores/db/transaction';
 import { LIMITS } from '@/utils/limits';
 import { getLinkKind } from '@/utils/link-kind';
+import { getPreferredLanguageTag } from '@/utils/preferred-language';
 import { yieldWhenDue } from '@/utils/time-slicing';
 import {
     createEmptyReport,
@@ -97,7 +98,7 @@ async function* importRecords(
     yield { ...report };
     const idsByText = await getItemIdsByText(store);
     const startTime = services.clock.getTime();
-    const [language = 'en'] = services.device.getLanguageTags();
+    const language = getPreferredLanguageTag(services.device);
     const baseUuid = services.device.createUuid();
     let recordIndex = 0;
     for await (const batch of batchRecords(records)) {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/hooks/use-services';
 import { parseSearchQuery, type SearchQuery } from '@/lib/search/search-query';
 import { searchedTextAtom } from '@/lib/search/stores/search-atoms';
+import { getPreferredLanguageTag } from '@/utils/preferred-language';
 
 export interface ActiveSearch extends SearchQuery {
     text: string;
@@ -14,7 +15,7 @@ export function useSearchParser(): (text: string) => SearchQuery | null {
     const { device } = useServices();
     const appLanguageTag = useTranslation().i18n.language;
     return useMemo(() => {
-        const [deviceLanguageTag = 'en'] = device.getLanguageTags();
+        const deviceLanguageTag = getPreferredLanguageTag(device);
         return (text) => parseSearchQuery(text, deviceLanguageTag, appLanguageTag);
     }, [device, appLanguageTag]);
 }

@@ -1,0 +1,8 @@
+/** Returns `null` when `text` is not valid JSON. */
+export function parseJsonOrNull(text: string): unknown {
+    try {
+        return JSON.parse(text);
+    } catch {
+        return null;
+    }
+}

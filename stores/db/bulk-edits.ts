@@ -7,7 +7,7 @@ import {
     setItemsTopic,
 } from './item-edits';
 import { resolveTopicId } from './topics';
-import { IN_JSON_ARRAY, type Transaction } from './transaction';
+import { IN_JSON_ARRAY, type Transaction, toJsonBoolean } from './transaction';
 
 /** A user's edit that applies to one item or to thousands, and can be undone. */
 export type BulkEdit =
@@ -25,8 +25,8 @@ export interface BulkEditStep {
 const CURRENT_VALUE_EDITS: Record<BulkEdit['type'], string> = {
     color: `json_object('type', 'color', 'color', color)`,
     topic: `json_object('type', 'topic', 'topicId', topic_id)`,
-    archive: `json_object('type', 'archive', 'isArchived', json(iif(is_archived, 'true', 'false')))`,
-    trash: `json_object('type', 'trash', 'isInTrash', json(iif(deleted_at IS NULL, 'false', 'true')))`,
+    archive: `json_object('type', 'archive', 'isArchived', ${toJsonBoolean('is_archived')})`,
+    trash: `json_object('type', 'trash', 'isInTrash', ${toJsonBoolean('deleted_at IS NOT NULL')})`,
 };
 
 async function writeStep(transaction: Transaction, { itemIds, edit }: BulkEditStep): Promise<void> {

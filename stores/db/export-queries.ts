@@ -3,11 +3,11 @@ import type { ItemColor } from '@/utils/item-colors';
 import type { ItemKind } from '@/utils/item-kinds';
 import type { TitleSource } from './field-groups';
 import type { WriteSource } from './field-versions';
-import { selectObjects } from './item-queries';
+import { ATTACHMENTS_JSON, COVER_JSON } from './item-json';
 import type { Attachment, Cover } from './item-types';
 import type { SummaryContent } from './summaries';
 import type { NewTag } from './tags';
-import { type RowReader, selectValues } from './transaction';
+import { type RowReader, selectObjects, selectValues, toJsonBoolean } from './transaction';
 
 /** What the HTML and CSV exports say about a link or a saved text. */
 export interface ExportedItem {
@@ -76,10 +76,6 @@ const FROM_ROW_IDS = `FROM json_each(?) AS row_ids
     CROSS JOIN items ON items.rowid = row_ids.value
     CROSS JOIN item_texts ON item_texts.item_id = items.id`;
 
-function toJsonBoolean(condition: string): string {
-    return `json(iif(${condition}, 'true', 'false'))`;
-}
-
 /** A snapshot that stays complete while saves reorder the library. Rowids keep it small. */
 export function getExportRowIds(
     reader: RowReader,
@@ -111,8 +107,7 @@ export function getCompleteItems(reader: RowReader, rowIds: number[]): Promise<C
             'siteName', site_name, 'developer', developer, 'community', community,
             'note', note, 'color', color, 'isArchived', ${toJsonBoolean('is_archived')},
             'readingPosition', reading_position,
-            'cover', iif(cover_path IS NULL, NULL,
-                json_object('path', cover_path, 'width', cover_width, 'height', cover_height)),
+            'cover', ${COVER_JSON},
             'topic', iif(topic_id IS NULL AND topic_source = 'auto', NULL,
                 json_object('name', ${TOPIC_NAME}, 'source', topic_source)),
             'tags', (
@@ -120,11 +115,7 @@ export function getCompleteItems(reader: RowReader, rowIds: number[]): Promise<C
                     'replacedBy', replaced_by,
                     'isRemoved', ${toJsonBoolean('is_removed')}) ORDER BY position, label_key)
                 FROM tags WHERE tags.item_id = items.id),
-            'attachments', (
-                SELECT json_group_array(json_object('id', id, 'localPath', local_path,
-                    'thumbnailPath', thumbnail_path, 'width', width, 'height', height,
-                    'mime', mime) ORDER BY position)
-                FROM attachments WHERE attachments.item_id = items.id),
+            'attachments', ${ATTACHMENTS_JSON},
             'summary', (
                 SELECT json_object('points', json(points_json), 'createdAt', summaries.created_at,
                     'isSampled', ${toJsonBoolean('is_sampled')})

@@ -1,11 +1,11 @@
 import type { SqlValue } from '@/services/database';
 import type { ItemColor } from '@/utils/item-colors';
 import type { ItemKind } from '@/utils/item-kinds';
-import { CARD_JSON, selectObjects } from './item-queries';
+import { CARD_JSON } from './item-queries';
 import type { ItemCard } from './item-types';
 import { getHeadingToken } from './search-index';
 import { TAGGED_ITEMS } from './tag-summaries';
-import { type RowReader, selectValues } from './transaction';
+import { type RowReader, selectObjects, selectValues } from './transaction';
 
 export const PAGE_SIZE = 60;
 

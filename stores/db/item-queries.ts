@@ -1,7 +1,8 @@
 import { BLOCK_BATCH_SIZE, type ContentBlock, contentBlockSchema } from '@/utils/content-blocks';
 import { yieldWhenDue } from '@/utils/time-slicing';
+import { ATTACHMENTS_JSON, COVER_JSON } from './item-json';
 import type { Item, ItemCard } from './item-types';
-import { IN_JSON_ARRAY, type RowReader } from './transaction';
+import { IN_JSON_ARRAY, type RowReader, selectObjects, toJsonBoolean } from './transaction';
 
 const EXCERPT_LENGTH = 400;
 
@@ -9,10 +10,9 @@ const EXCERPT_LENGTH = 400;
 const CARD_PROPERTIES = `
     'id', items.id, 'sortKey', sort_key, 'kind', kind, 'title', title, 'titleSource', title_source,
     'url', url, 'siteName', site_name, 'developer', developer, 'community', community,
-    'color', color, 'isArchived', json(iif(is_archived, 'true', 'false')),
+    'color', color, 'isArchived', ${toJsonBoolean('is_archived')},
     'createdAt', created_at, 'deletedAt', deleted_at, 'pageStatus', page_status,
-    'cover', iif(cover_path IS NULL, NULL,
-        json_object('path', cover_path, 'width', cover_width, 'height', cover_height)),
+    'cover', ${COVER_JSON},
     'excerpt', iif(kind = 'text',
         (SELECT substr(body_text, 1, ${EXCERPT_LENGTH}) FROM item_texts WHERE item_id = items.id),
         NULL),
@@ -26,22 +26,10 @@ const DETAIL_PROPERTIES = `
     'language', language, 'lastSavedAt', last_saved_at, 'updatedAt', updated_at,
     'fetchedAt', fetched_at, 'wordCount', word_count, 'readingPosition', reading_position,
     'ocrStatus', ocr_status, 'sortStatus', sort_status,
-    'attachments', (
-        SELECT json_group_array(json_object('id', id, 'localPath', local_path, 'mime', mime,
-            'thumbnailPath', thumbnail_path, 'width', width, 'height', height) ORDER BY position)
-        FROM attachments WHERE item_id = items.id)`;
+    'attachments', ${ATTACHMENTS_JSON}`;
 
 /** An SQL expression for the JSON of the current `items` row's `ItemCard`. */
 export const CARD_JSON = `json_object(${CARD_PROPERTIES})`;
-
-/** Runs `sql`, whose `json` column holds one JSON object per row, and parses the objects. */
-export async function selectObjects<Result>(
-    reader: RowReader,
-    ...query: Parameters<RowReader['getRows']>
-): Promise<Result[]> {
-    const rows = await reader.getRows<{ json: string }>(...query);
-    return rows.map((row) => JSON.parse(row.json));
-}
 
 /** Returns the cards of the existing items among `itemIds`, in the order of `itemIds`. */
 export function getItemCards(reader: RowReader, itemIds: readonly string[]): Promise<ItemCard[]> {

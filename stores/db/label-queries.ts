@@ -1,6 +1,6 @@
-import { selectObjects } from './item-queries';
 import { selectTagLabel } from './tag-label';
 import type { RowReader } from './transaction';
+import { selectObjects } from './transaction';
 
 export const MOSAIC_COVER_COUNT = 3;
 

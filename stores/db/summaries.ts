@@ -1,7 +1,7 @@
 import { recordFieldWrite } from './field-versions';
 import { filterExistingItemIds } from './item-fields';
-import { selectObjects } from './item-queries';
 import type { RowReader, Transaction } from './transaction';
+import { selectObjects, toJsonBoolean } from './transaction';
 
 export type SummaryState = 'running' | 'ready' | 'no_text' | 'failed';
 
@@ -24,7 +24,7 @@ export async function getSummary(reader: RowReader, itemId: string): Promise<Sum
         reader,
         `SELECT json_object('state', state, 'content', iif(created_at IS NULL, NULL, json_object(
             'points', json(points_json), 'createdAt', created_at,
-            'isSampled', json(iif(is_sampled, 'true', 'false'))))) AS json
+            'isSampled', ${toJsonBoolean('is_sampled')}))) AS json
          FROM summaries WHERE item_id = ?`,
         [itemId]
     );

@@ -1,7 +1,6 @@
-import { selectObjects } from './item-queries';
 import { MOSAIC_COVER_COUNT } from './label-queries';
 import { selectTagLabel } from './tag-label';
-import { type RowReader, selectValues } from './transaction';
+import { type RowReader, selectObjects, selectValues } from './transaction';
 
 export const TAG_PAGE_SIZE = 200;
 

@@ -107,3 +107,17 @@ export async function selectValues<Value extends SqlValue = string>(
     );
     return row ? JSON.parse(row.valuesJson) : [];
 }
+
+/** Runs `sql`, whose `json` column holds one JSON object per row, and parses the objects. */
+export async function selectObjects<Result>(
+    reader: RowReader,
+    ...query: Parameters<RowReader['getRows']>
+): Promise<Result[]> {
+    const rows = await reader.getRows<{ json: string }>(...query);
+    return rows.map((row) => JSON.parse(row.json));
+}
+
+/** Returns an SQL expression for the JSON boolean of `conditionSql`. SQLite itself has only 0 and 1. */
+export function toJsonBoolean(conditionSql: string): string {
+    return `json(iif(${conditionSql}, 'true', 'false'))`;
+}

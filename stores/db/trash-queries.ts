@@ -1,7 +1,7 @@
 import { PAGE_SIZE } from './item-lists';
-import { CARD_JSON, selectObjects } from './item-queries';
+import { CARD_JSON } from './item-queries';
 import type { ItemCard } from './item-types';
-import { type RowReader, selectValues } from './transaction';
+import { type RowReader, selectObjects, selectValues } from './transaction';
 
 export interface TrashCursor {
     deletedAt: number;

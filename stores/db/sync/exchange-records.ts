@@ -1,11 +1,12 @@
 /** The two directions of sync: reading the queued records, and applying the received ones. */
+
 import { getEntitlement, mergeEntitlement } from '@/stores/db/entitlement';
 import { createVersionRow, selectVersion } from '@/stores/db/field-versions';
-import { selectObjects } from '@/stores/db/item-queries';
 import {
     IN_JSON_ARRAY,
     insertRows,
     type RowReader,
+    selectObjects,
     type Transaction,
 } from '@/stores/db/transaction';
 import { applyItemRecords } from './apply-item-records';

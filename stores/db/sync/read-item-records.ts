@@ -1,8 +1,8 @@
 import { FIELD_GROUP_SCHEMAS } from '@/stores/db/field-groups';
 import type { FieldVersion } from '@/stores/db/field-versions';
-import { selectObjects } from '@/stores/db/item-queries';
+import { ATTACHMENTS_JSON } from '@/stores/db/item-json';
 import { getTagFieldGroup } from '@/stores/db/tags';
-import { IN_JSON_ARRAY, type RowReader } from '@/stores/db/transaction';
+import { IN_JSON_ARRAY, type RowReader, selectObjects } from '@/stores/db/transaction';
 import { getMediaFileName } from '@/utils/media-paths';
 import {
     type ItemFields,
@@ -55,11 +55,7 @@ const ITEM_JSON = `json_object(
         'fetchedAt', fetched_at, 'note', note, 'topicId', assigned_topic_id,
         'topicSource', topic_source, 'color', color, 'isArchived', is_archived,
         'isDeleted', deleted_at IS NOT NULL, 'readingPosition', reading_position,
-        'attachments', (
-            SELECT json_group_array(json_object('id', id, 'localPath', local_path,
-                'thumbnailPath', thumbnail_path, 'width', width, 'height', height, 'mime', mime)
-                ORDER BY position)
-            FROM attachments WHERE item_id = items.id),
+        'attachments', ${ATTACHMENTS_JSON},
         'summary', (
             SELECT json_object('points', json(points_json), 'isSampled', is_sampled,
                 'createdAt', summaries.created_at)

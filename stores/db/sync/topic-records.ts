@@ -1,12 +1,13 @@
 /** `topic_records` is the synced state; `topics` and `items.topic_id` are derived from it. */
+
 import differenceBy from 'lodash/differenceBy';
 import isEqual from 'lodash/isEqual';
 import { createVersionRow, selectVersion } from '@/stores/db/field-versions';
-import { selectObjects } from '@/stores/db/item-queries';
 import {
     IN_JSON_ARRAY,
     insertRows,
     type RowReader,
+    selectObjects,
     selectValues,
     type Transaction,
     upsertRows,

@@ -3,7 +3,6 @@ export const SCREEN_MARGIN = 16;
 export const WIDE_SCREEN_MARGIN = 24;
 export const COLUMN_GAP = 12;
 export const ROW_GAP = 18;
-export const MIN_TOUCH_TARGET = 44;
 /** From this window width the drawer is a permanent sidebar. */
 export const WIDE_WINDOW_MIN_WIDTH = 900;
 export const SIDEBAR_WIDTH = 264;

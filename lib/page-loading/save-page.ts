@@ -41,8 +41,8 @@ function mergeAttribution(preferred: Attribution, other: Attribution): Attributi
     };
 }
 
-/** Whether `page`, with `wordCount` words, stands in for the page that `item` holds. */
-function isPoorerPage(item: Item, page: LinkedPage, wordCount: number): boolean {
+/** Whether `page`, with `wordCount` words, is a substitute for the page that `item` holds. */
+function isDegradedPage(item: Item, page: LinkedPage, wordCount: number): boolean {
     if (wordCount < item.wordCount * MIN_TRUSTED_TEXT_SHARE) return true;
     // Many sites redirect a removed article to their home page, which can have more text.
     const isRedirectedHome = page.isHomePage && !isHomePageUrl(item.url);
@@ -57,22 +57,22 @@ async function writePage(
     textFields: FieldValues<'text'>
 ): Promise<string[]> {
     const { wordCount } = textFields;
-    // A poorer page only fills gaps.
-    const isPoorer = isPoorerPage(item, page, wordCount);
-    if (!isPoorer || item.title === item.url) await saveTitle(transaction, item, page);
+    // A degraded page sets only the fields that are empty.
+    const isDegraded = isDegradedPage(item, page, wordCount);
+    if (!isDegraded || item.title === item.url) await saveTitle(transaction, item, page);
     await updatePageFields(transaction, item.id, {
-        ...(isPoorer ? mergeAttribution(item, page) : mergeAttribution(page, item)),
+        ...(isDegraded ? mergeAttribution(item, page) : mergeAttribution(page, item)),
         fetchedAt: transaction.time,
     });
-    if (!isPoorer && wordCount > 0 && wordCount >= item.wordCount) {
+    if (!isDegraded && wordCount > 0 && wordCount >= item.wordCount) {
         await writeItemFields(transaction, [item.id], 'text', textFields);
     }
 
     const isShort = Math.max(wordCount, item.wordCount) < MIN_FULL_TEXT_WORD_COUNT;
-    const isPartial = page.isRenderable && (isShort || (page.isExtendable && !isPoorer));
+    const isPartial = page.isRenderable && (isShort || (page.isExtendable && !isDegraded));
     await setTextStatus(transaction, item.id, isPartial ? 'partial' : 'complete');
     await setItemStatuses(transaction, [item.id], { pageStatus: 'done' });
-    return isPoorer && item.cover ? [] : page.coverUrls;
+    return isDegraded && item.cover ? [] : page.coverUrls;
 }
 
 /** Merges `page` into its item as the item is now, which may have changed since the request. */

@@ -4,7 +4,7 @@ import type { Transaction } from '@/stores/db/transaction';
 import type { LinkedPage } from './linked-page';
 
 /** Drops case, spacing and ASCII or typographic punctuation. An emoji stays. */
-function createComparisonKey(text: string | null): string {
+function createTitleKey(text: string | null): string {
     return (text ?? '')
         .normalize('NFKC')
         .toLowerCase()
@@ -13,10 +13,10 @@ function createComparisonKey(text: string | null): string {
 
 /** Browsers share a page's title with or without the name of its site and community. */
 function isPageTitle(sharedText: string, { title, siteName, community }: LinkedPage): boolean {
-    const sharedKey = createComparisonKey(sharedText);
-    if (createComparisonKey(title).includes(sharedKey)) return true;
+    const sharedKey = createTitleKey(sharedText);
+    if (createTitleKey(title).includes(sharedKey)) return true;
     const remainder = [title, siteName, community].reduce<string>(
-        (key, part) => key.replace(createComparisonKey(part), ''),
+        (key, part) => key.replace(createTitleKey(part), ''),
         sharedKey
     );
     return remainder === '';

@@ -22,7 +22,7 @@ export interface ChunkSummarizer {
     /** Returns `null` when the model refuses `text` or its reply is invalid. */
     summarizeChunk(text: string): Promise<string[] | null>;
     /** Returns how many more chunks fit before the deadline, at the speed measured so far. */
-    countAffordableInferences(): number;
+    countInferencesBeforeDeadline(): number;
 }
 
 export function createChunkSummarizer(
@@ -67,7 +67,7 @@ export function createChunkSummarizer(
                 throw error;
             }
         },
-        countAffordableInferences() {
+        countInferencesBeforeDeadline() {
             if (durationsMs.length === 0) return Number.POSITIVE_INFINITY;
             const durationMs = Math.max(mean(durationsMs) * DURATION_SAFETY_FACTOR, 1);
             return Math.max(Math.floor((deadline - clock.getTime()) / durationMs), 0);

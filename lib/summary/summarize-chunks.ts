@@ -4,7 +4,7 @@ import type { SummaryContent } from '@/stores/db/summaries';
 import { LIMITS } from '@/utils/limits';
 import { ModelError } from '@/utils/model-error';
 import type { ChunkSummarizer } from './chunk-summarizer';
-import { countAffordableChunks, countMerges, MERGE_GROUP_SIZE, pickEvenly } from './summary-plan';
+import { countMerges, countSchedulableChunks, MERGE_GROUP_SIZE, pickEvenly } from './summary-plan';
 
 /** Receives a value from 0 to 1. It can fall when the plan changes. */
 type ProgressListener = (progress: number) => void;
@@ -26,8 +26,8 @@ async function collectSummaries(
 
         const summaryCount = summaries.length;
         const remainingChunkCount = chunks.length - 1 - index;
-        const inferenceCount = summarizer.countAffordableInferences();
-        const chunkCount = countAffordableChunks({
+        const inferenceCount = summarizer.countInferencesBeforeDeadline();
+        const chunkCount = countSchedulableChunks({
             summaryCount,
             remainingChunkCount,
             inferenceCount,
@@ -48,7 +48,7 @@ async function mergeSummaries(
     const mergedSummaries = [];
     for (const group of chunk(summaries, MERGE_GROUP_SIZE)) {
         const points = uniq(group.flat());
-        const canMerge = group.length > 1 && summarizer.countAffordableInferences() > 0;
+        const canMerge = group.length > 1 && summarizer.countInferencesBeforeDeadline() > 0;
         const merged = canMerge ? await summarizer.summarizeChunk(points.join('\n')) : null;
         const isUsable = merged !== null && merged.length >= LIMITS.minSummaryPointCount;
         mergedSummaries.push(isUsable ? merged : pickEvenly(points, LIMITS.maxSummaryPointCount));

@@ -16,7 +16,7 @@ interface PlanInput {
 }
 
 /** Returns how many of the remaining chunks can be summarized with time left to merge them. */
-export function countAffordableChunks({
+export function countSchedulableChunks({
     summaryCount,
     remainingChunkCount,
     inferenceCount,

@@ -5,10 +5,10 @@
 import type { CloudFile } from '@/services/sync-store';
 import type { Store } from '@/stores/db/store';
 import {
+    deleteChangeFileRows,
     enqueueFileRecords,
     type FileCondition,
     findFileNames,
-    forgetFiles,
 } from '@/stores/db/sync/change-files';
 import { enqueueRecords } from '@/stores/db/sync/pending-records';
 import { getReplicaId } from '@/stores/db/sync/replica';
@@ -59,6 +59,6 @@ export async function deleteReplacedFiles(
     await assertAccountAvailable(session);
     for (const name of replacedNames) {
         await services.syncStore.deleteChangeFile(name);
-        await store.write((transaction) => forgetFiles(transaction, [name]));
+        await store.write((transaction) => deleteChangeFileRows(transaction, [name]));
     }
 }

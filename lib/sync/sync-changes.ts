@@ -3,8 +3,8 @@ import { setDeviceState } from '@/stores/db/device-state';
 import type { Store } from '@/stores/db/store';
 import {
     confirmFiles,
+    deleteChangeFileRows,
     enqueueFileRecords,
-    forgetFiles,
     getKnownFileNames,
     getUnconfirmedFileNames,
 } from '@/stores/db/sync/change-files';
@@ -36,7 +36,7 @@ async function updateCursor(store: Store, listing: readonly CloudFile[]): Promis
     if (missingNames.length > 0) {
         await store.write(async (transaction) => {
             await enqueueFileRecords(transaction, missingNames);
-            await forgetFiles(transaction, missingNames);
+            await deleteChangeFileRows(transaction, missingNames);
         });
     }
     const uploadedNames = listing

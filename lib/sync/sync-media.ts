@@ -1,8 +1,8 @@
 import { getDeviceState, setDeviceState } from '@/stores/db/device-state';
 import {
+    deleteOrphanedMediaRow,
     findOrphanedMediaName,
     finishTransfer,
-    forgetOrphanedMediaFile,
     getDueTransfers,
     getSyncedMediaNames,
     type MediaTransfer,
@@ -45,7 +45,7 @@ export async function deleteOrphanedMedia(session: SyncSession): Promise<void> {
         if (name === null) return;
         await assertAccountAvailable(session);
         await services.syncStore.deleteMediaFile(name);
-        await store.write((transaction) => forgetOrphanedMediaFile(transaction, name));
+        await store.write((transaction) => deleteOrphanedMediaRow(transaction, name));
         await yieldWhenDue();
     }
 }

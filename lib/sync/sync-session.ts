@@ -2,7 +2,7 @@ import type { Services } from '@/services/services';
 import type { SyncStore } from '@/services/sync-store';
 import { getDeviceState, setDeviceState } from '@/stores/db/device-state';
 import type { Store } from '@/stores/db/store';
-import { forgetFiles, getKnownFileNames } from '@/stores/db/sync/change-files';
+import { deleteChangeFileRows, getKnownFileNames } from '@/stores/db/sync/change-files';
 import { enqueueAllRecords } from '@/stores/db/sync/pending-records';
 import type { Transaction } from '@/stores/db/transaction';
 import { SyncStoreError } from '@/utils/sync-store-error';
@@ -75,9 +75,9 @@ export async function assertAccountAvailable(session: SyncSession): Promise<void
     await store.write((transaction) => setDeviceState(transaction, SYNC_ACCOUNT_ID, accountId));
 }
 
-/** Forgets what the cloud held, so that the whole library and its files are uploaded again. */
+/** Clears the sync cursor, so that the whole library and its files are uploaded again. */
 export async function resetCloudState(transaction: Transaction): Promise<void> {
-    await forgetFiles(transaction, await getKnownFileNames(transaction));
+    await deleteChangeFileRows(transaction, await getKnownFileNames(transaction));
     await enqueueAllRecords(transaction);
     await setDeviceState(transaction, LAST_MEDIA_CHECK_TIME, null);
 }

@@ -45,7 +45,7 @@ export async function setSummaryState(
 }
 
 /** Sets the summary's columns and reports the change. The caller records its version. */
-export async function updateSummaryColumns(
+async function updateSummaryColumns(
     transaction: Transaction,
     itemId: string,
     { points, isSampled, createdAt }: SummaryContent

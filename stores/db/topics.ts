@@ -117,9 +117,9 @@ export async function renameTopic(
 ): Promise<void> {
     const nameKey = getLabelKey(name);
     if (nameKey === '') throw new RangeError('name is empty');
-    const namesake = await findTopicByName(transaction, name);
-    if (namesake && namesake.id !== topicId) {
-        throw new RangeError(`name belongs to the topic ${namesake.id}`);
+    const sameNameTopic = await findTopicByName(transaction, name);
+    if (sameNameTopic && sameNameTopic.id !== topicId) {
+        throw new RangeError(`name belongs to the topic ${sameNameTopic.id}`);
     }
     await transaction.runStatement(
         `UPDATE topic_records SET name = ?, name_keys_json = (

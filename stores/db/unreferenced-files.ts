@@ -7,7 +7,7 @@
  */
 import { IN_JSON_ARRAY, type RowReader, selectValues, type Transaction } from './transaction';
 
-async function listFiles(
+async function insertUnreferencedFiles(
     transaction: Transaction,
     paths: readonly string[],
     isReserved: boolean
@@ -19,14 +19,14 @@ async function listFiles(
 }
 
 export function reserveFiles(transaction: Transaction, paths: readonly string[]): Promise<void> {
-    return listFiles(transaction, paths, true);
+    return insertUnreferencedFiles(transaction, paths, true);
 }
 
 export async function releaseFiles(
     transaction: Transaction,
     paths: readonly string[]
 ): Promise<void> {
-    await listFiles(transaction, paths, false);
+    await insertUnreferencedFiles(transaction, paths, false);
     transaction.reportChange(['unreferencedFiles']);
 }
 

@@ -228,10 +228,15 @@ async function changeTopic({ transaction, model, target, choice }: ActionContext
     const topic = pick(await getTopicSummaries(transaction), target);
     if (!topic) return;
     const name = pick(TOPIC_NAMES, choice);
-    const namesake = await findTopicByName(transaction, name);
+    const sameNameTopic = await findTopicByName(transaction, name);
     model.changedTopicNames.add(topic.name).add(name);
-    if (!namesake) await renameTopic(transaction, topic.id, name);
-    else await removeTopic(transaction, topic.id, namesake.id === topic.id ? null : namesake.id);
+    if (!sameNameTopic) await renameTopic(transaction, topic.id, name);
+    else
+        await removeTopic(
+            transaction,
+            topic.id,
+            sameNameTopic.id === topic.id ? null : sameNameTopic.id
+        );
 }
 
 export const USER_ACTIONS: Record<string, (context: ActionContext) => Promise<void>> = {

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { useOpenLibrary } from '@/hooks/use-app-navigation';
 import { useScreenMargin } from '@/hooks/use-window-size';
 import { useChooseFile } from '@/lib/import-export/hooks/use-choose-file';
-import { getOutcome, type ImportStep } from '@/lib/import-export/import/import-state';
+import { getImportOutcome, type ImportStep } from '@/lib/import-export/import/import-state';
 import type { RowIssue } from '@/lib/import-export/import-record';
 import { mergeClasses } from '@/theme/merge-classes';
 import { CountSection } from './count-section';
@@ -71,7 +71,7 @@ function IssueRow({ issue, section, isFirst, isLast }: IssueRowProps): ReactElem
 function ResultSummary(state: ImportStep<'finished'>): ReactElement {
     const { t } = useTranslation('import-export', { keyPrefix: 'import' });
     const { addedCount, alreadySavedCount, updatedCount, skippedRows } = state.report;
-    const outcome = getOutcome(state);
+    const outcome = getImportOutcome(state);
     return (
         <View
             className="w-full max-w-readable self-center"

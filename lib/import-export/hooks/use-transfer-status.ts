@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Upload from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
 import type { IconComponent } from '@/components/ui/icon';
-import { getOutcome, getProcessedCount } from '@/lib/import-export/import/import-state';
+import { getImportOutcome, getProcessedCount } from '@/lib/import-export/import/import-state';
 import { useExportState, useImportState } from './use-transfers';
 
 export interface TransferStatus {
@@ -29,7 +29,7 @@ function useImportStatus(): TransferStatus | null {
         };
     }
     if (state.step === 'finished') {
-        const title = t(`import.result.${getOutcome(state)}.title`);
+        const title = t(`import.result.${getImportOutcome(state)}.title`);
         return { ...ended, icon: state.isCancelled ? Pause : Check, title };
     }
     if (state.step !== 'importing') return null;

@@ -20,7 +20,7 @@ export function getProcessedCount(report: ImportReport): number {
     return report.addedCount + report.alreadySavedCount;
 }
 
-export function getOutcome({
+export function getImportOutcome({
     preview,
     report,
     isCancelled,

@@ -58,7 +58,10 @@ export function confirmFiles(transaction: Transaction, names: readonly string[])
     );
 }
 
-export function forgetFiles(transaction: Transaction, names: readonly string[]): Promise<void> {
+export function deleteChangeFileRows(
+    transaction: Transaction,
+    names: readonly string[]
+): Promise<void> {
     return transaction.runStatement(`DELETE FROM change_files WHERE name ${IN_JSON_ARRAY}`, [
         JSON.stringify(names),
     ]);

@@ -138,7 +138,7 @@ export async function findOrphanedMediaName(reader: RowReader): Promise<string |
     return name;
 }
 
-export function forgetOrphanedMediaFile(transaction: Transaction, name: string): Promise<void> {
+export function deleteOrphanedMediaRow(transaction: Transaction, name: string): Promise<void> {
     return transaction.runStatement('DELETE FROM media_files WHERE name = ? AND item_id IS NULL', [
         name,
     ]);

@@ -19,7 +19,7 @@ import {
 } from './sync-records';
 import { containsAllEdits, containsEdit, mergeVectors } from './version-vector';
 
-export function isNewerVersion(candidate: FieldVersion, current: FieldVersion): boolean {
+function isNewerVersion(candidate: FieldVersion, current: FieldVersion): boolean {
     if (candidate.rank !== current.rank) return candidate.rank > current.rank;
     return candidate.clock > current.clock;
 }

@@ -14,6 +14,21 @@ export interface StoreMaintenance {
     stop(): Promise<void>;
 }
 
+/** Returns the deleted paths. One that cannot be deleted does not block those after it. */
+async function deletePaths(fileStore: FileStore, paths: readonly string[]): Promise<string[]> {
+    const deletedPaths: string[] = [];
+    for (const path of paths) {
+        try {
+            await fileStore.deletePath(path);
+            deletedPaths.push(path);
+        } catch (error) {
+            logError(`Deleting the released path ${path}`, error);
+        }
+        await yieldWhenDue();
+    }
+    return deletedPaths;
+}
+
 /**
  * Finishes what a transaction leaves for later: the search rows of a large write and the deletion of
  * files. Call it right after `openStore`, because it releases every earlier file reservation.
@@ -25,12 +40,11 @@ export function startStoreMaintenance(fileStore: FileStore, store: Store): Store
 
     const fileCleaner = createSerialTask('Deleting released files', async (signal) => {
         while (!signal.aborted) {
-            const paths = await getReleasedFiles(store, FILE_BATCH_SIZE);
+            const paths = await deletePaths(
+                fileStore,
+                await getReleasedFiles(store, FILE_BATCH_SIZE)
+            );
             if (paths.length === 0) return;
-            for (const path of paths) {
-                await fileStore.deletePath(path);
-                await yieldWhenDue();
-            }
             await store.write((transaction) => claimFiles(transaction, paths));
         }
     });

@@ -1,6 +1,6 @@
 import { getItemIds } from '@/stores/db/item-lists';
 import { purgeItems } from '@/stores/db/purge';
-import { reserveFiles } from '@/stores/db/unreferenced-files';
+import { releaseFiles, reserveFiles } from '@/stores/db/unreferenced-files';
 import { addCleanup } from '@/test/cleanup';
 import { createTestServices, openTestStore } from '@/test/create-test-services';
 import { insertTestItem, insertTestItems } from '@/test/insert-test-item';
@@ -60,4 +60,19 @@ test('keeps a file that this process has reserved', async () => {
     await maintenance.waitUntilIdle();
 
     expect(await fileStore.getByteCount('cover.jpg')).toBe(1);
+});
+
+test('a path that cannot be deleted does not block the deletion of others', async () => {
+    const { fileStore, store, startMaintenance } = await createLibrary();
+    const { deletePath } = fileStore;
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    jest.spyOn(fileStore, 'deletePath').mockImplementation((path) =>
+        path === 'a.jpg' ? Promise.reject(new Error('EPERM')) : deletePath(path)
+    );
+    await fileStore.writeBytes('b.jpg', BYTES);
+    await store.write((transaction) => releaseFiles(transaction, ['a.jpg', 'b.jpg']));
+
+    await startMaintenance().waitUntilIdle();
+
+    expect(await fileStore.getByteCount('b.jpg')).toBeNull();
 });

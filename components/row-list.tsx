@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef } from 'react';
+import chunk from 'lodash/chunk';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { PixelRatio, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDrawerScreenWidth, useScreenMargin } from '@/hooks/use-window-size';
@@ -32,7 +33,15 @@ export function RowList<Row>({
     const minColumnWidth = MIN_COLUMN_WIDTH * Math.max(1, PixelRatio.getFontScale());
     const columnCount = Math.max(1, Math.floor(useDrawerScreenWidth() / minColumnWidth));
 
-    const listRef = useRef<FlashListRef<Row>>(null);
+    // With `numColumns`, FlashList keeps a line's old height after a change to one column.
+    const lines = useMemo(() => rows && chunk(rows, columnCount), [columnCount, rows]);
+
+    const listRef = useRef<FlashListRef<Row[]>>(null);
+    const firstVisibleRowIndexRef = useRef(0);
+    useEffect(() => {
+        const index = Math.floor(firstVisibleRowIndexRef.current / columnCount);
+        if (index > 0) listRef.current?.scrollToIndex({ index, animated: false });
+    }, [columnCount]);
     useEffect(() => {
         if (scrollKey !== undefined) listRef.current?.scrollToTop({ animated: false });
     }, [scrollKey]);
@@ -40,15 +49,24 @@ export function RowList<Row>({
     return (
         <FlashList
             ref={listRef}
-            data={rows}
-            numColumns={columnCount}
-            keyExtractor={getRowKey}
-            renderItem={({ item }) => (
-                <View className="grow" style={{ paddingHorizontal: margin }}>
-                    {renderRow(item)}
-                    <View className="mt-auto h-px bg-border" />
+            data={lines}
+            keyExtractor={(line) => line.map(getRowKey).join()}
+            renderItem={({ item: line }) => (
+                <View className="flex-row">
+                    {line.map((row, columnIndex) => (
+                        <View
+                            key={columnIndex}
+                            style={{ width: `${100 / columnCount}%`, paddingHorizontal: margin }}
+                        >
+                            {renderRow(row)}
+                            <View className="mt-auto h-px bg-border" />
+                        </View>
+                    ))}
                 </View>
             )}
+            onViewableItemsChanged={({ viewableItems }) => {
+                firstVisibleRowIndexRef.current = (viewableItems[0]?.index ?? 0) * columnCount;
+            }}
             ListHeaderComponent={header}
             ListHeaderComponentStyle={{ paddingHorizontal: margin }}
             ListEmptyComponent={rows ? emptyState : null}

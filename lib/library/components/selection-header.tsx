@@ -53,6 +53,7 @@ export function SelectionHeader({ filter }: { filter: ItemFilter }): ReactElemen
 
     return (
         <View
+            testID="selection-header"
             className="absolute inset-x-0 top-0 z-20 min-h-[60px] flex-row items-center gap-3 bg-background"
             style={{ paddingHorizontal }}
         >

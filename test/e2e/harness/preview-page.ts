@@ -67,7 +67,7 @@ async function loadPreview(page: Page, previewUrl: string, options: PreviewOptio
         // react-native-web ignores `maxFontSizeMultiplier`, so the app's two limits are repeated.
         const content = `
             .device-frame { text-size-adjust: ${textScale * 100}% }
-            .text-large-title { text-size-adjust: ${Math.min(textScale, MAX_BAR_FONT_SCALE) * 100}% }
+            .text-large-title, [data-testid=selection-header] { text-size-adjust: ${Math.min(textScale, MAX_BAR_FONT_SCALE) * 100}% }
             [role=toolbar] { text-size-adjust: ${Math.min(textScale, MAX_ACTION_FONT_SCALE) * 100}% }`;
         await page.addStyleTag({ content });
     }

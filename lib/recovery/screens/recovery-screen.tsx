@@ -3,7 +3,7 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Package from 'lucide-react-native/icons/package';
-import { type ReactElement, useState } from 'react';
+import { type ComponentProps, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupedRow, GroupedSection, IconTile } from '@/components/ui/grouped-list';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
@@ -52,7 +52,7 @@ export function RecoveryScreen({
         setPendingChoice(null);
     }
 
-    function getRowProps(choice: Choice) {
+    function getRowProps(choice: Choice): Omit<ComponentProps<typeof GroupedRow>, 'title'> {
         return {
             subtitle: t(`${choice}.text`),
             end: pendingChoice === choice ? <Spinner /> : undefined,

@@ -1,3 +1,6 @@
+import * as itemQueries from '@/stores/db/item-queries';
+import { addCleanup } from '@/test/cleanup';
+import { insertTestItem } from '@/test/insert-test-item';
 import { screen } from '@testing-library/react-native';
 import noop from 'lodash/noop';
 import { createTestServices } from '@/test/create-test-services';
@@ -50,6 +53,19 @@ test('shows a screen that failed to read its data again after Try Again', async 
     await pressDrawerRow('Settings');
 
     expect(await screen.findByRole('switch', { name: 'Auto-organize' })).toBeOnTheScreen();
+});
+
+test('Try Again leads to the library in a window that opened on an unreadable item', async () => {
+    const { App, getRuntime } = launchApp(createTestServices());
+    const { store } = await getRuntime();
+    const itemId = await insertTestItem(store);
+    const getItem = jest.spyOn(itemQueries, 'getItem').mockRejectedValue(new Error('I/O error'));
+    addCleanup(() => getItem.mockRestore());
+    await renderWindow(App, undefined, { itemId });
+
+    await pressButton('Try Again');
+
+    expect(await screen.findByRole('heading', { name: 'Library' })).toBeOnTheScreen();
 });
 
 test('opens the database once for two windows', async () => {

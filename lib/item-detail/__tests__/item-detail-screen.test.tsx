@@ -116,6 +116,17 @@ describe('tags', () => {
         await screen.findByRole('button', { name: /^Ridge walks,/ });
         await waitFor(() => expect(screen.queryByRole('button', { name: /^Second,/ })).toBeNull());
     });
+
+    test('pressing a tag of an archived item lists the archived items that have it', async () => {
+        await openFirstItem({ tags });
+        await pressButton('Archive');
+        await screen.findByRole('button', { name: 'Unarchive' });
+
+        await pressButton('Show items tagged New York');
+
+        expect(await screen.findByRole('heading', { name: 'Archive' })).toBeOnTheScreen();
+        expect(await screen.findByRole('button', { name: /^Ridge walks,/ })).toBeOnTheScreen();
+    });
 });
 
 describe('a link', () => {

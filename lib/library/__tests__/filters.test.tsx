@@ -37,6 +37,15 @@ test('a match in the page text shows its passage on the card', async () => {
     expect(await screen.findByText('Steep it in a kyusu.')).toBeOnTheScreen();
 });
 
+test('a match in the host is highlighted on a card that shows the site name', async () => {
+    const item = { url: 'https://nytimes.example/figs', siteName: 'The Times' };
+    await renderApp({ seedStore: (store) => insertTestItem(store, item) });
+
+    await typeSearchText('nytimes');
+
+    expect(await screen.findByTestId('search-match')).toHaveTextContent('nytimes');
+});
+
 test('a color name offers the items that mention it', async () => {
     await renderLibrary();
     await typeSearchText('green');

@@ -19,6 +19,11 @@ async function renderTopics() {
     await pressDrawerRow('Topics');
 }
 
+async function openRenameSheet(name: string) {
+    await pressButton(`Options for ${name}`);
+    await pressButton('Rename');
+}
+
 async function submitName(name: string) {
     const field = await screen.findByLabelText('Name');
     await fireEvent.changeText(field, name);
@@ -64,10 +69,42 @@ test.each([
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
+test('keeps a typed name when its sheet is dismissed', async () => {
+    await renderTopics();
+    await pressButton('New Topic');
+    await fireEvent.changeText(await screen.findByLabelText('Name'), 'Gift Ideas');
+
+    await pressButton('Close');
+    await pressButton('New Topic');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Gift Ideas');
+});
+
+test('does not offer the typed name of one topic for another', async () => {
+    await renderTopics();
+    await openRenameSheet('Food');
+    await fireEvent.changeText(await screen.findByLabelText('Name'), 'Recipes');
+
+    await pressButton('Close');
+    await openRenameSheet('Travel');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Travel');
+});
+
+test('starts with an empty name after a topic was created', async () => {
+    await renderTopics();
+    await pressButton('New Topic');
+    await submitName('Gift Ideas');
+
+    await screen.findByLabelText('Gift Ideas, No items');
+    await pressButton('New Topic');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('');
+});
+
 test('offers to merge when a topic is renamed to the name of another', async () => {
     await renderTopics();
-    await pressButton('Options for Food');
-    await pressButton('Rename');
+    await openRenameSheet('Food');
 
     await submitName('travel');
     await pressButton('Merge');

@@ -1,9 +1,11 @@
+import { useAtom } from 'jotai';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';
 import type { LabelType } from '@/lib/topics/labels';
+import { nameDraftAtom } from '@/lib/topics/stores/name-draft-atom';
 import { cleanLabel, getLabelKey } from '@/utils/label-key';
 import { LIMITS } from '@/utils/limits';
 
@@ -25,9 +27,17 @@ export function NameForm({
     onSubmit,
 }: NameFormProps): ReactElement {
     const { t } = useTranslation('topics');
-    const [text, setText] = useState(initialName);
+    const [draft, setDraft] = useAtom(nameDraftAtom);
+    const draftKey = `${type}/${initialName}`;
+    const [text, setText] = useState(draft?.key === draftKey ? draft.text : initialName);
     const [errorMessage, setErrorMessage] = useState<string>();
     const [isSubmitting, setIsSubmitting] = useState(false);
+
+    function changeText(newText: string): void {
+        setText(newText);
+        setDraft(newText === '' ? null : { key: draftKey, text: newText });
+        setErrorMessage(undefined);
+    }
 
     async function submitName(): Promise<void> {
         if (isSubmitting) return;
@@ -53,10 +63,7 @@ export function NameForm({
                 enterKeyHint="done"
                 submitBehavior="submit"
                 maxLength={Math.max(LIMITS.labelLength, initialName.length)}
-                onChangeText={(newText) => {
-                    setText(newText);
-                    setErrorMessage(undefined);
-                }}
+                onChangeText={changeText}
                 onSubmitEditing={submitName}
             />
             <Button label={submitLabel} isLoading={isSubmitting} onPress={submitName} />

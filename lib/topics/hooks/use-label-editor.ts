@@ -1,9 +1,11 @@
+import { useSetAtom } from 'jotai';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/hooks/use-action';
 import { useToast } from '@/hooks/use-toast';
 import { deleteLabel, type Label, mergeLabel, renameLabel } from '@/lib/topics/labels';
+import { nameDraftAtom } from '@/lib/topics/stores/name-draft-atom';
 import { findOrCreateTopic } from '@/stores/db/topics';
 import type { Transaction } from '@/stores/db/transaction';
 
@@ -27,6 +29,7 @@ export function useLabelEditor(): LabelEditor {
     const { t } = useTranslation('topics');
     const runAction = useAction();
     const showToast = useToast();
+    const setNameDraft = useSetAtom(nameDraftAtom);
     const [step, setStep] = useState<EditorStep | null>(null);
 
     /** A failed write leaves the step open, with what was typed. */
@@ -36,6 +39,7 @@ export function useLabelEditor(): LabelEditor {
     ): Promise<void> {
         const { isDone } = await runAction((store) => store.write(write));
         if (!isDone) return;
+        setNameDraft(null);
         // The user may have opened another step during a long write.
         setStep((currentStep) => (currentStep === step ? null : currentStep));
         showToast({ message, icon: Check });

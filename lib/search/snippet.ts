@@ -42,8 +42,8 @@ async function createSnippetText(text: string, word: string): Promise<string | n
 }
 
 /**
- * Returns a passage of an item's note, recognized text or body around the first of `words` that
- * `visibleText`, the text already on its card, lacks. Returns `null` when there is none.
+ * Returns a passage of an item's searched texts around the first of `words` that `visibleText`, the
+ * text already on its card, lacks. Returns `null` when there is none.
  */
 export async function getSearchSnippet(
     reader: RowReader,

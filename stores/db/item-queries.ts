@@ -1,5 +1,7 @@
+import compact from 'lodash/compact';
 import { BLOCK_BATCH_SIZE, type ContentBlock, contentBlockSchema } from '@/utils/content-blocks';
 import { yieldWhenDue } from '@/utils/time-slicing';
+import { getUrlHost } from '@/utils/url-host';
 import { ATTACHMENTS_JSON, COVER_JSON } from './item-json';
 import type { Item, ItemCard } from './item-types';
 import { IN_JSON_ARRAY, type RowReader, selectObjects, toJsonBoolean } from './transaction';
@@ -113,12 +115,15 @@ export async function getLibraryCounts(reader: RowReader): Promise<LibraryCounts
     return counts ?? { libraryCount: 0, archiveCount: 0, trashCount: 0 };
 }
 
-/** Returns the searched texts that a card does not show, in the order that snippets prefer. */
+/** Returns the searched texts that a card may not show, in the order that snippets prefer. */
 export async function getSearchedTexts(reader: RowReader, itemId: string): Promise<string[]> {
     const [row] = await reader.getRows<Record<string, string | null>>(
-        `SELECT note, ocr_text, body_text, (SELECT name FROM topics WHERE id = topic_id) AS topic
+        `SELECT note, ocr_text, body_text, site_name, url,
+            (SELECT name FROM topics WHERE id = topic_id) AS topic
          FROM items JOIN item_texts ON item_id = items.id WHERE items.id = ?`,
         [itemId]
     );
-    return [row?.note, row?.ocr_text, row?.body_text, row?.topic].flatMap((text) => text || []);
+    if (!row) return [];
+    const host = getUrlHost(row.url ?? null);
+    return compact([row.note, row.ocr_text, row.body_text, row.topic, row.site_name, host]);
 }

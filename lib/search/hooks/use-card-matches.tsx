@@ -5,6 +5,7 @@ import { MarkedText } from '@/lib/search/components/marked-text';
 import { SearchSnippet } from '@/lib/search/components/search-snippet';
 import { highlightWords } from '@/lib/search/highlight';
 import type { ItemCard } from '@/stores/db/item-types';
+import { getUrlHost } from '@/utils/url-host';
 
 /** About what eight lines of a text card hold in the narrowest column. */
 const VISIBLE_EXCERPT_LENGTH = 100;
@@ -21,7 +22,7 @@ function createMatchProps(card: ItemCard, words: readonly string[]): MatchProps 
     const visibleText = [
         card.title,
         card.excerpt?.slice(0, VISIBLE_EXCERPT_LENGTH),
-        card.developer || card.siteName,
+        card.developer || card.siteName || getUrlHost(card.url),
         ...tags,
     ].join('\n');
     return {

@@ -17,18 +17,24 @@ import type { Item } from '@/stores/db/item-types';
 import { getLabelKey } from '@/utils/label-key';
 import { TagPicker } from './tag-picker';
 
-const HIT_SLOP = { top: 6, bottom: 6 };
+/** Extends a 32-point control to a 44-point touch target. */
+const HIT_SLOP = 6;
 
-function TagChip({ label, onRemove }: { label: string; onRemove(): void }): ReactElement {
+interface TagChipProps {
+    label: string;
+    onPress(): void;
+    onRemove(): void;
+}
+
+function TagChip({ label, onPress, onRemove }: TagChipProps): ReactElement {
     const { t } = useTranslation('item-detail');
-    const openLibrary = useOpenLibrary();
     return (
         <View className="max-w-full flex-row rounded-full bg-fill">
             <Pressable
                 aria-label={t('tags.search', { label })}
-                hitSlop={HIT_SLOP}
-                className="min-h-8 shrink justify-center py-1 ps-3"
-                onPress={() => openLibrary({ tagKey: getLabelKey(label) })}
+                hitSlop={{ top: HIT_SLOP, bottom: HIT_SLOP }}
+                className="min-h-8 min-w-11 shrink items-center justify-center py-1 ps-3"
+                onPress={onPress}
             >
                 <Text variant="label" numberOfLines={1}>
                     {label}
@@ -36,8 +42,8 @@ function TagChip({ label, onRemove }: { label: string; onRemove(): void }): Reac
             </Pressable>
             <Pressable
                 aria-label={t('tags.remove', { label })}
-                hitSlop={{ ...HIT_SLOP, left: 4, right: 6 }}
-                className="w-7 items-center justify-center pe-1"
+                hitSlop={HIT_SLOP}
+                className="w-8 items-center justify-center"
                 onPress={onRemove}
             >
                 <Icon icon={X} size={14} color="muted" />
@@ -49,10 +55,15 @@ function TagChip({ label, onRemove }: { label: string; onRemove(): void }): Reac
 export function ItemTags({ item }: { item: Item }): ReactElement {
     const { t } = useTranslation(['item-detail', 'common']);
     const showToast = useToast();
+    const openLibrary = useOpenLibrary();
     const { addTags, removeTag } = useTagEdits(item.id);
     const { isOpen, openSheet, closeSheet } = useEditSheet();
 
-    async function removeWithUndo(label: string): Promise<void> {
+    function openTag(label: string): void {
+        openLibrary({ tagKey: getLabelKey(label), isArchived: item.isArchived });
+    }
+
+    async function removeTagWithUndo(label: string): Promise<void> {
         if (!(await removeTag(label))) return;
         showToast({
             icon: Tag,
@@ -64,14 +75,19 @@ export function ItemTags({ item }: { item: Item }): ReactElement {
     return (
         <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-2">
             {item.tags.map((label) => (
-                <TagChip key={label} label={label} onRemove={() => removeWithUndo(label)} />
+                <TagChip
+                    key={label}
+                    label={label}
+                    onPress={() => openTag(label)}
+                    onRemove={() => removeTagWithUndo(label)}
+                />
             ))}
             {item.tags.length === 0 ? (
                 <Chip label={t('tags.add')} icon={Tag} onPress={openSheet} />
             ) : (
                 <Pressable
                     aria-label={t('tags.add')}
-                    hitSlop={6}
+                    hitSlop={HIT_SLOP}
                     className="h-8 w-8 items-center justify-center rounded-full bg-fill"
                     onPress={openSheet}
                 >

@@ -1,6 +1,9 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useSetAtom } from 'jotai';
 import { type ReactElement, type ReactNode, useEffect, useSyncExternalStore } from 'react';
 import { getLauncher } from '@/app/get-runtime';
+import { resetInitialStateAtom } from '@/app/navigation/initial-state';
+import type { Runtime } from '@/app/runtime';
 import { RuntimeProvider } from '@/app/runtime-provider';
 import { RecoveryScreen } from '@/lib/recovery/screens/recovery-screen';
 import type { Services } from '@/services/services';
@@ -17,10 +20,17 @@ interface RuntimeGateProps {
 export function RuntimeGate({ services, children }: RuntimeGateProps): ReactElement | null {
     const launcher = getLauncher(services);
     const launch = useSyncExternalStore(launcher.subscribe, launcher.getState);
+    const resetInitialState = useSetAtom(resetInitialStateAtom);
 
     useEffect(() => {
         if (launch.status !== 'starting') hideSplashScreen();
     }, [launch.status]);
+
+    /** A cached query error, or the window's initial screen, would throw the error again. */
+    function prepareRetry({ queryClient }: Runtime): void {
+        void queryClient.resetQueries();
+        resetInitialState();
+    }
 
     switch (launch.status) {
         case 'starting':
@@ -28,8 +38,7 @@ export function RuntimeGate({ services, children }: RuntimeGateProps): ReactElem
         case 'started':
             return (
                 <RuntimeProvider runtime={launch.runtime}>
-                    {/* A failed query would throw its cached error again. */}
-                    <ErrorBoundary onRetry={() => launch.runtime.queryClient.resetQueries()}>
+                    <ErrorBoundary onRetry={() => prepareRetry(launch.runtime)}>
                         {children}
                     </ErrorBoundary>
                 </RuntimeProvider>

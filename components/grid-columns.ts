@@ -1,8 +1,6 @@
-import { COLUMN_GAP } from '@/theme/layout';
+import { COLUMN_GAP, LARGE_FONT_SCALE } from '@/theme/layout';
 
 const PREFERRED_COLUMN_WIDTH = 210;
-/** From this system text scale a title needs the whole width of a phone. */
-export const LARGE_FONT_SCALE = 1.6;
 
 /** Returns the number of columns for `contentWidth`, the width between the screen margins. */
 export function getColumnCount(contentWidth: number, fontScale: number): number {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useColorScheme, View } from 'react-native';
-import { getHostTint } from '@/theme/host-tints';
+import { View } from 'react-native';
+import { useHostTint } from '@/hooks/use-host-tint';
 import type { IconComponent } from './ui/icon';
 
 interface TintedIconProps {
@@ -12,7 +12,7 @@ interface TintedIconProps {
 
 /** Fills its parent with an icon on a tint, in place of a cover. */
 export function TintedIcon({ icon: LucideIcon, size, tintKey }: TintedIconProps): ReactElement {
-    const tint = getHostTint(tintKey, useColorScheme() === 'dark' ? 'dark' : 'light');
+    const tint = useHostTint(tintKey);
     return (
         <View
             className="flex-1 items-center justify-center"

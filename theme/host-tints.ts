@@ -1,4 +1,4 @@
-interface HostTint {
+export interface HostTint {
     background: string;
     /** Has a contrast of at least 4.5:1 on `background`. */
     foreground: string;

@@ -11,5 +11,8 @@ export const DRAWER_WIDTH = 296;
 export const READABLE_WIDTH = 680;
 export const SHEET_MAX_WIDTH = 560;
 
+/** From this system text scale a title needs the whole width of a phone. */
+export const LARGE_FONT_SCALE = 1.6;
+
 /** The radius of each `rounded-*` class. */
 export const RADII = { tile: 8, field: 12, card: 14, sheet: 16 } as const;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
-import { getHostTint } from '@/theme/host-tints';
+import { useHostTint } from '@/hooks/use-host-tint';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { getUrlHost } from '@/utils/url-host';
 
@@ -13,7 +13,7 @@ interface HostTileProps {
 /** Fills its parent with the cover of a link that has no image: the site's initial and host. */
 export function HostTile({ url, siteName }: HostTileProps): ReactElement {
     const host = getUrlHost(url);
-    const tint = getHostTint(host, useColorScheme() === 'dark' ? 'dark' : 'light');
+    const tint = useHostTint(host);
     const [initial = ''] = siteName || host;
     const textStyle = { color: tint?.foreground };
     return (

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LocalImage } from '@/components/local-image';
 import { Icon, type IconComponent } from '@/components/ui/icon';
+import { Shimmer } from '@/components/ui/shimmer';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useIsOffline } from '@/hooks/use-is-offline';
@@ -14,7 +15,6 @@ import { isAwaitingDetails } from './card-text';
 import { getCoverRatio } from './cover-ratio';
 import { HostTile } from './host-tile';
 import { KIND_ICONS } from './kind-icons';
-import { Shimmer } from './shimmer';
 
 const APP_BACKDROP_BLUR_RADIUS = 40;
 const styles = StyleSheet.create({

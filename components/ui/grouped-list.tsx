@@ -9,6 +9,14 @@ import { Text, type TextColor } from './text';
 /** From this system text scale a row leaves out its tile, so that words fit on one line. */
 const TILELESS_FONT_SCALE = 1.7;
 
+export function SectionTitle({ title }: { title: string }): ReactElement {
+    return (
+        <Text role="heading" variant="footnote" color="muted" className="px-3.5 font-medium">
+            {title}
+        </Text>
+    );
+}
+
 interface GroupedSectionProps {
     title?: string;
     footer?: ReactNode;
@@ -19,16 +27,7 @@ interface GroupedSectionProps {
 export function GroupedSection({ title, footer, children }: GroupedSectionProps): ReactElement {
     return (
         <View className="gap-1.5 pb-5">
-            {title ? (
-                <Text
-                    role="heading"
-                    variant="footnote"
-                    color="muted"
-                    className="px-3.5 font-medium"
-                >
-                    {title}
-                </Text>
-            ) : null}
+            {title ? <SectionTitle title={title} /> : null}
             <View className="overflow-hidden rounded-card bg-card">
                 {/* Every row draws a separator above itself; the margin clips the first one. */}
                 <View className="-mt-px">{children}</View>

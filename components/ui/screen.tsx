@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useScreenMargin } from '@/hooks/use-window-size';
 import { mergeClasses } from '@/theme/merge-classes';
+import { ReadableColumn } from './readable-column';
 
 interface ScreenProps {
     className?: string;
@@ -26,15 +26,11 @@ export function Screen({ className, children }: ScreenProps): ReactElement {
 /** Scrolling content at a readable width, with the screen margin and the bottom inset. */
 export function ScreenScrollView({ className, children }: ScreenProps): ReactElement {
     const paddingBottom = useSafeAreaInsets().bottom + 24;
-    const paddingHorizontal = useScreenMargin();
     return (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
-            <View
-                className={mergeClasses('w-full max-w-readable grow self-center', className)}
-                style={{ paddingBottom, paddingHorizontal }}
-            >
+            <ReadableColumn className={mergeClasses('grow', className)} style={{ paddingBottom }}>
                 {children}
-            </View>
+            </ReadableColumn>
         </ScrollView>
     );
 }

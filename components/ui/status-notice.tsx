@@ -32,7 +32,7 @@ export function StatusNotice({ icon, title, message, action }: StatusNoticeProps
                         variant="link"
                         size="small"
                         label={action.label}
-                        className="-mb-1.5 self-start px-0"
+                        className="-mb-1.5 self-start"
                         onPress={action.onPress}
                     />
                 )}

@@ -42,7 +42,7 @@ export function CaptureProblemNotice({ className }: { className?: string }): Rea
                     <Button
                         variant="link"
                         size="small"
-                        className="-mb-1.5 px-0"
+                        className="-mb-1.5"
                         label={t('common:actions.tryAgain')}
                         onPress={() => runAction(retryImport, { isAllowedWhenLocked: true })}
                     />

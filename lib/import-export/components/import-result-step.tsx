@@ -4,10 +4,11 @@ import Pause from 'lucide-react-native/icons/pause';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SectionTitle } from '@/components/ui/grouped-list';
+import { ReadableColumn } from '@/components/ui/readable-column';
 import { StepHeading } from '@/components/ui/step-heading';
 import { Text } from '@/components/ui/text';
 import { useOpenLibrary } from '@/hooks/use-app-navigation';
-import { useScreenMargin } from '@/hooks/use-window-size';
 import { useChooseFile } from '@/lib/import-export/hooks/use-choose-file';
 import { getImportOutcome, type ImportStep } from '@/lib/import-export/import/import-state';
 import type { RowIssue } from '@/lib/import-export/import-record';
@@ -28,20 +29,8 @@ function IssueRow({ issue, section, isFirst, isLast }: IssueRowProps): ReactElem
     const { rowNumber, fileName, value } = issue;
     const reason = t(`reasons.${issue.reason}`, { value });
     return (
-        <View
-            className={mergeClasses('w-full max-w-readable gap-1.5 self-center', isLast && 'pb-5')}
-            style={{ paddingHorizontal: useScreenMargin() }}
-        >
-            {isFirst && (
-                <Text
-                    role="heading"
-                    variant="footnote"
-                    color="muted"
-                    className="px-3.5 font-medium"
-                >
-                    {t(section)}
-                </Text>
-            )}
+        <ReadableColumn className={mergeClasses('gap-1.5', isLast && 'pb-5')}>
+            {isFirst && <SectionTitle title={t(section)} />}
             <View
                 accessible
                 className={mergeClasses(
@@ -64,7 +53,7 @@ function IssueRow({ issue, section, isFirst, isLast }: IssueRowProps): ReactElem
                     </Text>
                 </View>
             </View>
-        </View>
+        </ReadableColumn>
     );
 }
 
@@ -73,10 +62,7 @@ function ResultSummary(state: ImportStep<'finished'>): ReactElement {
     const { addedCount, alreadySavedCount, updatedCount, skippedRows } = state.report;
     const outcome = getImportOutcome(state);
     return (
-        <View
-            className="w-full max-w-readable self-center"
-            style={{ paddingHorizontal: useScreenMargin() }}
-        >
+        <ReadableColumn>
             <StepHeading
                 icon={state.isCancelled ? Pause : Check}
                 tone={addedCount > 0 && !state.isCancelled ? 'success' : 'neutral'}
@@ -91,7 +77,7 @@ function ResultSummary(state: ImportStep<'finished'>): ReactElement {
                     { title: t('counts.skipped'), count: skippedRows.length },
                 ]}
             />
-        </View>
+        </ReadableColumn>
     );
 }
 

@@ -1,21 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from '@/components/ui/button';
+import { ReadableColumn } from '@/components/ui/readable-column';
 import { ScreenScrollView } from '@/components/ui/screen';
 import { useToastClearance } from '@/hooks/use-toast-clearance';
-import { useScreenMargin } from '@/hooks/use-window-size';
 import { AboveBottomBar } from './above-bottom-bar';
 
 /** The buttons at the bottom of a step, the main one first. */
 export function StepActions({ actions }: { actions: ButtonProps[] }): ReactElement {
     const paddingBottom = Math.max(useSafeAreaInsets().bottom, 16);
-    const paddingHorizontal = useScreenMargin();
     return (
-        <View
+        <ReadableColumn
             onLayout={useToastClearance()}
-            className="w-full max-w-readable gap-1 self-center pt-2"
-            style={{ paddingBottom, paddingHorizontal }}
+            className="gap-1 pt-2"
+            style={{ paddingBottom }}
         >
             {actions.map((action, index) => (
                 <Button
@@ -24,7 +22,7 @@ export function StepActions({ actions }: { actions: ButtonProps[] }): ReactEleme
                     {...action}
                 />
             ))}
-        </View>
+        </ReadableColumn>
     );
 }
 

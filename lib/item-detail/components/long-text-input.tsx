@@ -61,7 +61,7 @@ export function LongTextInput(props: LongTextInputProps): ReactElement {
                     variant="link"
                     size="small"
                     label={t('actions.showMore')}
-                    className="mt-2 self-start px-0"
+                    className="mt-2 self-start"
                     onPress={() => setVisiblePartCount(visiblePartCount + 1)}
                 />
             )}

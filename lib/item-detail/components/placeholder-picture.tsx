@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isAwaitingDetails } from '@/components/item-card/card-text';
 import { KIND_ICONS } from '@/components/item-card/kind-icons';
-import { Shimmer } from '@/components/item-card/shimmer';
 import { Icon } from '@/components/ui/icon';
+import { Shimmer } from '@/components/ui/shimmer';
 import { Text } from '@/components/ui/text';
+import { useHostTint } from '@/hooks/use-host-tint';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import type { Item } from '@/stores/db/item-types';
-import { getHostTint } from '@/theme/host-tints';
 import { MAX_BAR_FONT_SCALE } from '@/theme/typography';
 import { getUrlHost } from '@/utils/url-host';
 
@@ -17,7 +17,7 @@ export function PlaceholderPicture({ item }: { item: Item }): ReactElement {
     const paddingTop = useSafeAreaInsets().top;
     const isOffline = useIsOffline();
     const host = getUrlHost(item.url);
-    const tint = getHostTint(host, useColorScheme() === 'dark' ? 'dark' : 'light');
+    const tint = useHostTint(host);
     const [initial] = item.siteName || host;
 
     if (!initial || isAwaitingDetails(item)) {

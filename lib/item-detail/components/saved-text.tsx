@@ -69,7 +69,7 @@ function TextEditor(props: SavedTextProps & { storedText: string }): ReactElemen
                     variant="link"
                     size="small"
                     label={t('actions.showMore')}
-                    className="self-start px-0"
+                    className="self-start"
                     onPress={() => setIsExpanded(true)}
                 />
             )}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Shimmer } from '@/components/item-card/shimmer';
 import { ProgressBar } from '@/components/ui/progress-bar';
+import { Shimmer } from '@/components/ui/shimmer';
 import { Text } from '@/components/ui/text';
 import type { SummaryProgress } from '@/lib/summary/create-summary';
 import { SummaryCard } from './summary-card';

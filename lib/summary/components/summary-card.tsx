@@ -27,7 +27,7 @@ export function SummaryCard({ action, children }: SummaryCardProps): ReactElemen
                         variant="link"
                         size="small"
                         label={action.label}
-                        className="shrink px-0"
+                        className="shrink"
                         onPress={action.onPress}
                     />
                 )}

@@ -3,8 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio } from 'react-native';
-import { LARGE_FONT_SCALE } from '@/components/grid-columns';
+import { isTextLarge } from '@/components/large-text';
 import { type Action, ActionSheet } from '@/components/ui/action-sheet';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Sheet } from '@/components/ui/sheet';
@@ -99,7 +98,7 @@ function MergeSheet({ labels, editor }: LabelDialogsProps): ReactElement {
     const { t } = useTranslation('topics');
     const label = editor.step?.name === 'merge' ? editor.step.label : undefined;
     // A title of several lines would leave no room for the list.
-    const hasLargeText = PixelRatio.getFontScale() >= LARGE_FONT_SCALE;
+    const hasLargeText = isTextLarge();
     return (
         <Sheet
             isOpen={label !== undefined}

@@ -2,8 +2,8 @@ import type { TFunction } from 'i18next';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, View } from 'react-native';
-import { LARGE_FONT_SCALE } from '@/components/grid-columns';
+import { View } from 'react-native';
+import { isTextLarge } from '@/components/large-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
@@ -26,7 +26,7 @@ function getCountText({ itemCount, archivedCount }: Label, t: TFunction<'topics'
 
 export function LabelRow({ label, size, onPress, onOpenMenu }: LabelRowProps): ReactElement {
     const { t } = useTranslation('topics');
-    const hasLargeText = PixelRatio.getFontScale() >= LARGE_FONT_SCALE;
+    const hasLargeText = isTextLarge();
     const countText = getCountText(label, t);
     return (
         <View className="grow flex-row items-center">

@@ -2,9 +2,9 @@ import truncate from 'lodash/truncate';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, View } from 'react-native';
-import { LARGE_FONT_SCALE } from '@/components/grid-columns';
+import { View } from 'react-native';
 import { getCardTitle, getSourceName } from '@/components/item-card/card-text';
+import { isTextLarge } from '@/components/large-text';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import type { ItemCard } from '@/stores/db/item-types';
@@ -33,7 +33,7 @@ export function TrashRow({
     const excerpt = card.excerpt?.replace(/\s+/g, ' ').trim();
     const fullTitle = getCardTitle(card) || excerpt || getSourceName(card, translateLibrary);
     const title = truncate(fullTitle, { length: MAX_QUOTED_TITLE_LENGTH, omission: '…' });
-    const hasLargeText = PixelRatio.getFontScale() >= LARGE_FONT_SCALE;
+    const hasLargeText = isTextLarge();
 
     return (
         <View className={hasLargeText ? 'gap-3 py-3.5' : 'flex-row gap-3.5 py-3.5'}>

@@ -1,8 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, View } from 'react-native';
-import { LARGE_FONT_SCALE } from '@/components/grid-columns';
+import { View } from 'react-native';
+import { isTextLarge } from '@/components/large-text';
 import { RowList } from '@/components/row-list';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -27,7 +27,7 @@ export function TrashScreen(): ReactElement {
     const runAction = useAction();
     const showToast = useToast();
     const [itemToPurge, setItemToPurge] = useState<{ id: string; title: string } | null>(null);
-    const hasLargeText = PixelRatio.getFontScale() >= LARGE_FONT_SCALE;
+    const hasLargeText = isTextLarge();
 
     async function purgeItem(): Promise<void> {
         if (!itemToPurge) return;

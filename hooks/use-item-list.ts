@@ -1,10 +1,11 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { getItemPage, type ItemFilter, LIST_START } from '@/stores/db/item-lists';
 import type { ItemCard } from '@/stores/db/item-types';
 import type { ChangeScope } from '@/stores/db/transaction';
 import { yieldWhenDue } from '@/utils/time-slicing';
 import { ITEM_LIST_KEY } from './query-cache';
+import { useNextPageLoader } from './use-next-page-loader';
 import { useStore } from './use-store';
 
 /** Long enough to go back to a list, short enough that typing does not fill the cache. */
@@ -15,7 +16,6 @@ export interface ItemList {
     cards: ItemCard[] | undefined;
     /** `cards` still belongs to the previous filter. */
     isPreviousFilter: boolean;
-    hasNextPage: boolean;
     loadNextPage(): void;
 }
 
@@ -36,7 +36,7 @@ export function getFilterScopes(filter: ItemFilter): ChangeScope[] {
  */
 export function useItemList(filter: ItemFilter): ItemList {
     const store = useStore();
-    const { data, fetchNextPage, hasNextPage, isPlaceholderData } = useInfiniteQuery({
+    const query = useInfiniteQuery({
         queryKey: [ITEM_LIST_KEY, filter],
         queryFn: async ({ pageParam }) => {
             if (pageParam !== LIST_START) await yieldWhenDue();
@@ -50,13 +50,7 @@ export function useItemList(filter: ItemFilter): ItemList {
         structuralSharing: false,
         gcTime: UNUSED_LIST_LIFETIME_MS,
     });
+    const { data, isPlaceholderData } = query;
     const cards = useMemo(() => data?.pages.flatMap((page) => page.cards), [data]);
-    const loadNextPage = useCallback(async () => {
-        if (!hasNextPage) return;
-        // During a refetch, the first call only joins it and adds no page.
-        const result = await fetchNextPage({ cancelRefetch: false });
-        const hasGrown = result.data?.pages.length !== data?.pages.length;
-        if (!hasGrown && result.hasNextPage) await fetchNextPage({ cancelRefetch: false });
-    }, [data, fetchNextPage, hasNextPage]);
-    return { cards, isPreviousFilter: isPlaceholderData, hasNextPage, loadNextPage };
+    return { cards, isPreviousFilter: isPlaceholderData, loadNextPage: useNextPageLoader(query) };
 }

@@ -1,10 +1,11 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useSetAtom } from 'jotai';
-import { type ReactElement, type ReactNode, useEffect, useSyncExternalStore } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { getLauncher } from '@/app/get-runtime';
 import { resetInitialStateAtom } from '@/app/navigation/initial-state';
 import type { Runtime } from '@/app/runtime';
 import { RuntimeProvider } from '@/app/runtime-provider';
+import { useObservableState } from '@/hooks/use-observable-state';
 import { RecoveryScreen } from '@/lib/recovery/screens/recovery-screen';
 import type { Services } from '@/services/services';
 import { NewerDatabaseError } from '@/stores/db/migrate';
@@ -19,7 +20,7 @@ interface RuntimeGateProps {
 /** Mounts `children` once the library is open, or says why it cannot be opened. */
 export function RuntimeGate({ services, children }: RuntimeGateProps): ReactElement | null {
     const launcher = getLauncher(services);
-    const launch = useSyncExternalStore(launcher.subscribe, launcher.getState);
+    const launch = useObservableState(launcher);
     const resetInitialState = useSetAtom(resetInitialStateAtom);
 
     useEffect(() => {

@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react';
 import { createRequiredContext } from '@/hooks/required-context';
+import { useObservableState } from '@/hooks/use-observable-state';
 import type { ModelMonitor } from '@/lib/inference/model-monitor';
 import type { ModelStatus } from '@/services/local-model';
 
@@ -8,6 +8,5 @@ export const [ModelMonitorContext, useModelMonitor] =
 
 /** Returns `null` until the status is known. */
 export function useModelStatus(): ModelStatus | null {
-    const { subscribe, getState } = useModelMonitor();
-    return useSyncExternalStore(subscribe, getState);
+    return useObservableState(useModelMonitor());
 }

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useServices } from '@/hooks/use-services';
 import type { Item } from '@/stores/db/item-types';
+import { isReadableKind } from '@/utils/item-kinds';
 import { getReadingMinutes } from '@/utils/reading-time';
 import { getUrlHost } from '@/utils/url-host';
 
@@ -19,8 +20,7 @@ export function ItemFacts({ item }: { item: Item }): ReactElement {
     const { formatDate } = useFormatters();
     const { clock } = useServices();
     const dateStyle = isSameYear(item.createdAt, clock.getTime()) ? 'monthDay' : 'date';
-    const isReadable = item.kind === 'web' || item.kind === 'post';
-    const readingMinutes = isReadable ? getReadingMinutes(item.wordCount) : 0;
+    const readingMinutes = isReadableKind(item.kind) ? getReadingMinutes(item.wordCount) : 0;
 
     const facts = compact([
         item.community,

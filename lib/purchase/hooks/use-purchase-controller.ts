@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react';
 import { createRequiredContext } from '@/hooks/required-context';
+import { useObservableState } from '@/hooks/use-observable-state';
 import type { PurchaseController } from '@/lib/purchase/purchase-controller';
 import type { PurchaseState } from '@/lib/purchase/purchase-state';
 
@@ -7,6 +7,5 @@ export const [PurchaseControllerContext, usePurchaseController] =
     createRequiredContext<PurchaseController>('PurchaseControllerContext');
 
 export function usePurchaseState(): PurchaseState {
-    const { subscribe, getState } = usePurchaseController();
-    return useSyncExternalStore(subscribe, getState);
+    return useObservableState(usePurchaseController());
 }

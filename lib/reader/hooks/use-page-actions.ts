@@ -6,12 +6,13 @@ import { useAction } from '@/hooks/use-action';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { requestPageRefresh } from '@/lib/page-loading/page-job';
 import type { Item } from '@/stores/db/item-types';
+import { isReadableKind } from '@/utils/item-kinds';
 
 /** Returns `null` unless `item` is a web page or a post. */
 export function useReadAction({ id, kind }: Item): Action | null {
     const { t } = useTranslation('reader');
     const navigation = useAppNavigation();
-    if (kind !== 'web' && kind !== 'post') return null;
+    if (!isReadableKind(kind)) return null;
     return {
         label: t('actions.read'),
         icon: BookOpen,

@@ -13,6 +13,7 @@ import {
     useSummaryProgress,
 } from '@/lib/summary/hooks/use-summary';
 import type { Item } from '@/stores/db/item-types';
+import { isReadableKind } from '@/utils/item-kinds';
 import { MissingModelNotice } from './missing-model-notice';
 import { RunningSummary } from './running-summary';
 import { SummarizeButton } from './summarize-button';
@@ -30,7 +31,7 @@ export function SummarySection({ item }: { item: Item }): ReactElement | null {
     const summary = useSummary(item.id);
     const progress = useSummaryProgress(item.id);
     const [wasModelMissing, setWasModelMissing] = useState(false);
-    if (summary === undefined || (item.kind !== 'web' && item.kind !== 'post')) return null;
+    if (summary === undefined || !isReadableKind(item.kind)) return null;
 
     async function runSummary(): Promise<void> {
         await modelMonitor.refreshStatus();

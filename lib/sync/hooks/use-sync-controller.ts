@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react';
 import { createRequiredContext } from '@/hooks/required-context';
+import { useObservableState } from '@/hooks/use-observable-state';
 import type { SyncController } from '@/lib/sync/sync-controller';
 import type { SyncState } from '@/lib/sync/sync-state';
 
@@ -7,8 +7,7 @@ export const [SyncControllerContext, useSyncController] =
     createRequiredContext<SyncController>('SyncControllerContext');
 
 export function useSyncState(): SyncState {
-    const controller = useSyncController();
-    return useSyncExternalStore(controller.subscribe, controller.getState);
+    return useObservableState(useSyncController());
 }
 
 /** Returns the signed-in account while sync is paused because it is not the library's own. */

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
+import { useNextPageLoader } from '@/hooks/use-next-page-loader';
 import { useStore } from '@/hooks/use-store';
 import { PAGE_SIZE } from '@/stores/db/item-lists';
 import { getTrashPage, TRASH_START, type TrashEntry } from '@/stores/db/trash-queries';
@@ -15,7 +16,7 @@ interface TrashEntries {
 /** Reads the trash a page at a time while the screen has the focus. */
 export function useTrashEntries(): TrashEntries {
     const store = useStore();
-    const { data, fetchNextPage, hasNextPage, isFetching } = useInfiniteQuery({
+    const query = useInfiniteQuery({
         queryKey: ['trash'],
         async queryFn({ pageParam }) {
             await yieldWhenDue();
@@ -27,15 +28,6 @@ export function useTrashEntries(): TrashEntries {
         enabled: useIsFocused(),
         structuralSharing: false,
     });
-
-    // A request waits for a refetch that is under way, which `fetchNextPage` would cancel.
-    const [isNextPageRequested, setIsNextPageRequested] = useState(false);
-    useEffect(() => {
-        if (!isNextPageRequested || isFetching) return;
-        setIsNextPageRequested(false);
-        if (hasNextPage) fetchNextPage();
-    }, [fetchNextPage, hasNextPage, isFetching, isNextPageRequested]);
-
-    const entries = useMemo(() => data?.pages.flat(), [data]);
-    return { entries, loadNextPage: () => setIsNextPageRequested(true) };
+    const entries = useMemo(() => query.data?.pages.flat(), [query.data]);
+    return { entries, loadNextPage: useNextPageLoader(query) };
 }

@@ -7,7 +7,7 @@ import { logError } from '@/utils/log-error';
 import { createObservableState, type ObservableState } from '@/utils/observable-state';
 import { type Runtime, startRuntime } from './runtime';
 
-export type LaunchState =
+type LaunchState =
     | { status: 'starting' }
     | { status: 'started'; runtime: Runtime }
     /** `canOpen` is false when the database already fails while it is opened. */

@@ -17,7 +17,7 @@ declare module '@tanstack/react-query' {
 
 export const ITEM_LIST_KEY = 'itemList';
 
-export interface QueryCache {
+interface QueryCache {
     queryClient: QueryClient;
     stop(): Promise<void>;
 }

@@ -17,14 +17,14 @@ const [WritableStoreContext, useWritableStore] =
 
 export { WritableStoreContext };
 
-export interface ActionOptions {
+interface ActionOptions {
     /** For what stays free after the trial: reading, search, sync, export, backups, the trash. */
     isAllowedWhenLocked?: boolean;
 }
 
-export type ActionResult<Value> = { isDone: true; value: Value } | { isDone: false };
+type ActionResult<Value> = { isDone: true; value: Value } | { isDone: false };
 
-export type RunAction = <Value>(
+type RunAction = <Value>(
     action: (store: Store) => Promise<Value> | Value,
     options?: ActionOptions
 ) => Promise<ActionResult<Value>>;

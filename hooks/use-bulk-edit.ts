@@ -17,7 +17,7 @@ import { useAction } from './use-action';
 import { type Toast, useToast } from './use-toast';
 
 /** Resolves to whether the edit was written. */
-export type EditItems = (itemIds: readonly string[], edit: BulkEdit) => Promise<boolean>;
+type EditItems = (itemIds: readonly string[], edit: BulkEdit) => Promise<boolean>;
 
 function describeEdit(edit: BulkEdit, count: number, t: TFunction<'library'>): Toast {
     switch (edit.type) {

@@ -11,7 +11,7 @@ import { useStore } from './use-store';
 /** Long enough to go back to a list, short enough that typing does not fill the cache. */
 const UNUSED_LIST_LIFETIME_MS = 30_000;
 
-export interface ItemList {
+interface ItemList {
     /** `undefined` until the first page has been read. An unchanged card keeps its identity. */
     cards: ItemCard[] | undefined;
     /** `cards` still belongs to the previous filter. */

@@ -7,7 +7,7 @@ import {
 import type { ChangeScope, RowReader } from '@/stores/db/transaction';
 import { useStore } from './use-store';
 
-export interface StoreQueryOptions<Data> {
+interface StoreQueryOptions<Data> {
     key: QueryKey;
     /** Must not resolve to `undefined`. */
     read(reader: RowReader): Promise<Data>;

@@ -13,7 +13,7 @@ export interface Action {
     disabled?: boolean;
 }
 
-export function ActionRow({ label, icon, isDestructive, ...props }: Action): ReactElement {
+function ActionRow({ label, icon, isDestructive, ...props }: Action): ReactElement {
     const color = isDestructive ? 'destructive' : 'foreground';
     return (
         <Pressable

@@ -14,7 +14,6 @@ const TOP_MARGIN = 12;
 interface SheetPanelProps {
     isOpen: boolean;
     isTall: boolean;
-    isSwipeToCloseEnabled: boolean;
     onBackdropPress(): void;
     /** Called when the panel has left the window, after a swipe or after `isOpen` became false. */
     onHidden(): void;
@@ -29,7 +28,6 @@ function SheetHandle(): ReactElement {
 export function SheetPanel({
     isOpen,
     isTall,
-    isSwipeToCloseEnabled,
     onBackdropPress,
     onHidden,
     children,
@@ -81,7 +79,7 @@ export function SheetPanel({
             enableDynamicSizing={!isTall}
             maxDynamicContentSize={maxHeight}
             topInset={topInset}
-            enablePanDownToClose={isSwipeToCloseEnabled}
+            enablePanDownToClose
             enableBlurKeyboardOnGesture
             keyboardBlurBehavior="restore"
             backdropComponent={Backdrop}

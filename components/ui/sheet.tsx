@@ -16,8 +16,6 @@ export interface SheetProps {
      * height and no padding; its content brings a `SheetScrollView` or a `BottomSheetFlatList`.
      */
     layout?: 'fit' | 'list';
-    /** Turn it off while closing would lose typed text; a swipe cannot be declined in `onClose`. */
-    isSwipeToCloseEnabled?: boolean;
     /** Mounted only while the sheet shows. Keep the state of a text input inside this content. */
     children: ReactNode;
 }
@@ -61,12 +59,7 @@ function SheetContent({
     );
 }
 
-export function Sheet({
-    isOpen,
-    onClose,
-    isSwipeToCloseEnabled = true,
-    ...contentProps
-}: SheetProps): ReactElement | null {
+export function Sheet({ isOpen, onClose, ...contentProps }: SheetProps): ReactElement | null {
     const [isMounted, setIsMounted] = useState(isOpen);
     if (isOpen && !isMounted) {
         setIsMounted(true);
@@ -95,7 +88,6 @@ export function Sheet({
             <SheetPanel
                 isOpen={isOpen}
                 isTall={contentProps.layout === 'list'}
-                isSwipeToCloseEnabled={isSwipeToCloseEnabled}
                 onBackdropPress={onClose}
                 onHidden={handleHidden}
             >

@@ -9,7 +9,7 @@ import {
     useState,
 } from 'react';
 import { TextInput as NativeTextInput, type TextInputInstance } from 'react-native';
-import { useInputFocusReport } from '@/hooks/use-shortcut';
+import { useInputFocusReport } from '@/hooks/use-is-typing';
 import { useThemeColors } from '@/hooks/use-theme-colors';
 import { mergeClasses } from '@/theme/merge-classes';
 import { IsSheetSlidingInContext } from './sheet-context';

@@ -31,7 +31,7 @@ const getTextClasses = cva('', {
     defaultVariants: { variant: 'body', color: 'foreground' },
 });
 
-export type TextProps = ComponentProps<typeof NativeText> & VariantProps<typeof getTextClasses>;
+type TextProps = ComponentProps<typeof NativeText> & VariantProps<typeof getTextClasses>;
 export type TextColor = NonNullable<TextProps['color']>;
 
 /** A span inside a `Text` is React Native's own `Text`, which inherits the variant and color. */

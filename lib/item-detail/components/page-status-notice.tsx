@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusNotice } from '@/components/ui/status-notice';
 import { useIsOffline } from '@/hooks/use-is-offline';
-import { useRefreshAction } from '@/lib/reader/hooks/use-page-actions';
+import { useRefreshAction } from '@/lib/item-detail/hooks/use-refresh-action';
 import type { Item } from '@/stores/db/item-types';
 
 const STATE_ICONS = { offline: CloudOff, unreachable: CircleAlert, gone: Unlink };

@@ -12,7 +12,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useBulkEdit } from '@/hooks/use-bulk-edit';
 import { useOpenUrl } from '@/hooks/use-open-url';
 import { useShortcut } from '@/hooks/use-shortcut';
-import { useReadAction } from '@/lib/reader/hooks/use-page-actions';
+import { useReadAction } from '@/lib/reader/hooks/use-read-action';
 import type { Item } from '@/stores/db/item-types';
 
 /** Returns the actions of the bar at the bottom of an item, and handles their shortcuts. */

@@ -7,7 +7,7 @@ const NEIGHBOR_COUNT = 20;
 /** The next ids are read when at most this many remain on one side. */
 const RELOAD_MARGIN = 2;
 
-export interface ItemSequence {
+interface ItemSequence {
     /** A section of the list that contains the current item. Empty until it has been read. */
     itemIds: string[];
     currentIndex: number;

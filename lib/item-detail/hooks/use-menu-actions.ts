@@ -8,11 +8,11 @@ import { useServices } from '@/hooks/use-services';
 import { useToast } from '@/hooks/use-toast';
 import { useSortAgainAction } from '@/lib/classification/hooks/use-sort-again-action';
 import { useReadTextAction } from '@/lib/ocr/hooks/use-read-text-action';
-import { useRefreshAction } from '@/lib/reader/hooks/use-page-actions';
 import { useNewWindowAction } from '@/lib/windows/hooks/use-new-window-action';
 import { getItemText } from '@/stores/db/item-queries';
 import type { Item } from '@/stores/db/item-types';
 import type { Store } from '@/stores/db/store';
+import { useRefreshAction } from './use-refresh-action';
 
 /** Returns the rarer actions, which the "…" menu holds. */
 export function useMenuActions(item: Item): Action[] {

@@ -10,7 +10,7 @@ export const AUTOSAVE_DELAY_MS = 500;
 /** Text whose write failed, by draft key. It outlives the screen, so leaving loses nothing. */
 const failedTextsAtom = atom<Record<string, string>>({});
 
-export interface TextDraftOptions {
+interface TextDraftOptions {
     /** Identifies the item and its field. */
     draftKey: string;
     storedText: string;

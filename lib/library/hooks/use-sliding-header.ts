@@ -9,7 +9,7 @@ const ESTIMATED_HEIGHT = 156;
 const SCROLL_THRESHOLD = 16;
 const SLIDE_DURATION_MS = 200;
 
-export interface SlidingHeader {
+interface SlidingHeader {
     height: number;
     style: ReturnType<typeof useAnimatedStyle<{ transform: { translateY: number }[] }>>;
     onLayout(event: LayoutChangeEvent): void;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { ItemGrid, type ItemGridHandle } from '@/components/item-grid';
 import { Screen } from '@/components/ui/screen';
-import { useIsTyping } from '@/hooks/use-shortcut';
+import { useIsTyping } from '@/hooks/use-is-typing';
 import { useIsWideWindow, useScreenMargin } from '@/hooks/use-window-size';
 import { AddSheet } from '@/lib/capture/components/add-sheet';
 import { LibraryCard } from '@/lib/library/components/library-card';

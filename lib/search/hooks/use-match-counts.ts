@@ -2,7 +2,7 @@ import { getFilterScopes } from '@/hooks/use-item-list';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { countItems, type ItemFilter } from '@/stores/db/item-lists';
 
-export interface SearchCounts {
+interface SearchCounts {
     /** The matches in the list that `filter` selects. */
     shownCount: number;
     /** The matches in the archive while the library shows, and the reverse. */

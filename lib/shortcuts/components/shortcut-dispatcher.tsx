@@ -4,8 +4,9 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useHasOpenOverlay } from '@/components/ui/overlay';
+import { useIsTyping } from '@/hooks/use-is-typing';
 import { useServices } from '@/hooks/use-services';
-import { shortcutHandlersAtom, useIsTyping } from '@/hooks/use-shortcut';
+import { shortcutHandlersAtom } from '@/hooks/use-shortcut';
 import { getActiveShortcuts } from '@/lib/shortcuts/shortcut-table';
 import type { ShortcutName } from '@/services/keyboard-shortcuts';
 

@@ -10,7 +10,7 @@ import { findOrCreateTopic } from '@/stores/db/topics';
 import type { Transaction } from '@/stores/db/transaction';
 
 /** The open sheet or dialog. With `mergeTarget`, the question to merge is open above the sheet. */
-export type EditorStep =
+type EditorStep =
     | { name: 'create'; label?: undefined; mergeTarget?: undefined }
     | { name: 'menu' | 'rename' | 'merge' | 'delete'; label: Label; mergeTarget?: Label };
 

@@ -15,7 +15,7 @@ const FADE_DURATION_MS = 150;
 export interface LocalImageProps extends Omit<ImageProps, 'source' | 'onError'> {
     /** A `FileStore` path. */
     path: string;
-    /** What stands in for a missing file: an icon with its explanation, the icon, or nothing. */
+    /** The placeholder of a missing file: an icon with its explanation, the icon, or nothing. */
     fallback?: 'message' | 'icon' | 'none';
 }
 
@@ -35,7 +35,7 @@ function FileImage({ path, ...props }: ImageProps & { path: string }): ReactElem
     );
 }
 
-/** Stands in for an image that failed to load, and loads it once more when its file exists. */
+/** Replaces an image that failed to load, and retries once when its file exists. */
 function MissingImage({ fallback = 'message', ...props }: LocalImageProps): ReactElement {
     const { t } = useTranslation('library');
     const [isUnreadable, setIsUnreadable] = useState(false);

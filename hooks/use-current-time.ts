@@ -10,13 +10,13 @@ import { useServices } from './use-services';
 export function useCurrentTime(): number {
     const { appLifecycle, clock } = useServices();
     const isFocused = useIsFocused();
-    const [, renderAgain] = useReducer((renderCount: number) => renderCount + 1, 0);
+    const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
     const time = clock.getTime();
 
     useEffect(() => {
         if (!isFocused) return;
-        return clock.startTimer(millisecondsInMinute - (time % millisecondsInMinute), renderAgain);
+        return clock.startTimer(millisecondsInMinute - (time % millisecondsInMinute), forceRender);
     });
-    useEffect(() => appLifecycle.subscribe(renderAgain), [appLifecycle]);
+    useEffect(() => appLifecycle.subscribe(forceRender), [appLifecycle]);
     return time;
 }

@@ -4,8 +4,8 @@ import type { ItemCard } from '@/stores/db/item-types';
 import { prioritizeVisibleJobs } from '@/stores/db/jobs';
 import { useBackgroundWrite } from './use-background-write';
 
-/** Cards that only pass by during a fling are not reported. */
-const SETTLE_DELAY_MS = 250;
+/** Cards that are visible only during a fling are not reported. */
+const DEBOUNCE_MS = 250;
 
 /** Returns a function that takes the cards on screen and has their pages fetched first. */
 export function useVisibleJobPriority(): (visibleCards: ItemCard[]) => void {
@@ -20,7 +20,7 @@ export function useVisibleJobPriority(): (visibleCards: ItemCard[]) => void {
                 writeInBackground('Prioritizing visible jobs', (transaction) =>
                     prioritizeVisibleJobs(transaction, pendingIds)
                 );
-            }, SETTLE_DELAY_MS),
+            }, DEBOUNCE_MS),
         [writeInBackground]
     );
     useEffect(() => reportVisibleCards.cancel, [reportVisibleCards]);

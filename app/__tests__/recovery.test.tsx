@@ -56,7 +56,7 @@ test('opens the readable part of a corrupt library on request', async () => {
     expect(await screen.findByText('Rye bread')).toBeOnTheScreen();
 });
 
-test('says so when the disk is too full for a new library', async () => {
+test('shows an error when the disk is too full for a new library', async () => {
     const services = await createSyncedLibrary();
     corruptHeader(services);
     jest.spyOn(services.databaseFile, 'quarantineDatabase').mockRejectedValue(new Error('ENOSPC'));

@@ -38,7 +38,7 @@ function PushStackNavigator(props: PushStackProps): ReactElement {
     const { background } = useThemeColors();
     const isMotionReduced = useReducedMotion();
 
-    /** Brings the navigation state in line after the platform closed screens, as a swipe does. */
+    /** Updates the navigation state after the platform closed screens, as a swipe does. */
     function popDismissedScreens(routeKey: string, dismissCount: number): void {
         navigation.dispatch({
             ...StackActions.pop(dismissCount),

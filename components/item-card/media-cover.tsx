@@ -90,7 +90,7 @@ function CountBadge({ count }: { count: number }): ReactElement {
     );
 }
 
-/** An item's image, or what stands in for it, at the ratio of its kind. */
+/** An item's image, or its placeholder, at the ratio of its kind. */
 export function MediaCover({ card }: { card: ItemCard }): ReactElement {
     const isPlayable = card.kind === 'video' && (card.cover !== null || !isAwaitingDetails(card));
     return (

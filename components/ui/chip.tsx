@@ -4,7 +4,7 @@ import { Icon, type IconComponent } from './icon';
 import { Pressable, type PressableProps } from './pressable';
 import { Text, type TextColor } from './text';
 
-const LOOKS = {
+const VARIANTS = {
     default: { className: 'bg-fill', color: 'foreground' },
     accent: { className: 'bg-accent-fill', color: 'accent' },
     selected: { className: 'bg-foreground', color: 'background' },
@@ -27,7 +27,7 @@ export function Chip({
     className,
     ...props
 }: ChipProps): ReactElement {
-    const look = LOOKS[isSelected ? 'selected' : variant];
+    const variantStyle = VARIANTS[isSelected ? 'selected' : variant];
     return (
         <Pressable
             aria-label={label}
@@ -35,16 +35,16 @@ export function Chip({
             hitSlop={{ top: 6, bottom: 6, left: 3, right: 3 }}
             className={mergeClasses(
                 'min-h-8 max-w-full flex-row items-center gap-1.5 rounded-full px-3.5 py-1',
-                look.className,
+                variantStyle.className,
                 className
             )}
             {...props}
         >
-            {icon && <Icon icon={icon} size={15} color={look.color} />}
-            <Text variant="label" color={look.color} numberOfLines={1} className="shrink">
+            {icon && <Icon icon={icon} size={15} color={variantStyle.color} />}
+            <Text variant="label" color={variantStyle.color} numberOfLines={1} className="shrink">
                 {label}
             </Text>
-            {endIcon && <Icon icon={endIcon} size={14} color={look.color} />}
+            {endIcon && <Icon icon={endIcon} size={14} color={variantStyle.color} />}
         </Pressable>
     );
 }

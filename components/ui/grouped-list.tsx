@@ -79,10 +79,10 @@ export function GroupedRow({
     end = onPress && <Icon icon={ChevronRight} size={18} color="muted" />,
     disabled,
 }: GroupedRowProps): ReactElement {
-    const hasRoomForTile = PixelRatio.getFontScale() < TILELESS_FONT_SCALE;
+    const isTileShown = PixelRatio.getFontScale() < TILELESS_FONT_SCALE;
     const content = (
         <View className="flex-row items-center gap-3 ps-3.5">
-            {start && hasRoomForTile ? <View className="py-2.5">{start}</View> : null}
+            {start && isTileShown ? <View className="py-2.5">{start}</View> : null}
             <View className="min-h-[51px] flex-1 flex-row items-center gap-3 self-stretch border-t border-border py-2 pe-3.5">
                 <View className="flex-1">
                     <Text variant="list" color={titleColor}>

@@ -20,7 +20,7 @@ export interface PressableProps
     children?: ReactNode;
 }
 
-/** The base of every control: a button role, and pressed, hovered and disabled looks. */
+/** The base of every control: a button role, and pressed, hovered and disabled styles. */
 export function Pressable({ feedback = 'scale', style, ...props }: PressableProps): ReactElement {
     const [isPressed, setIsPressed] = useState(false);
     const [isHovered, setIsHovered] = useState(false);

@@ -15,7 +15,7 @@ const styles = css.create({
     },
 });
 
-/** A band of light that sweeps across its parent. It stands still with Reduce Motion. */
+/** A loading gradient that moves across its parent. It is static with Reduce Motion. */
 export function Shimmer(): ReactElement {
     const gradientId = useId();
     const { raised } = useThemeColors();

@@ -36,7 +36,7 @@ function getCellIndex({ props, parent }: TestInstance): number {
     return getCellIndex(parent);
 }
 
-// The fake clock stands still, so no step of these tests waits for a timer or a retry.
+// The fake clock does not advance, so no step of these tests waits for a timer or a retry.
 test('a link shared into the empty app becomes a card with title and cover', async () => {
     const { services } = await renderApp({ services: await createServicesWithSite() });
     await screen.findByText(/^Nothing saved yet/);

@@ -5,7 +5,7 @@ import { selectCards } from '@/test/library-screen';
 import { findPaywall } from '@/test/purchase';
 import { pressButton, renderApp } from '@/test/render-app';
 
-test('shows the paywall 6 days after the first launch, and buying brings the features back', async () => {
+test('shows the paywall 6 days after the first launch, and buying unlocks the features', async () => {
     const { closeApp, services } = await renderApp({
         seedStore: (store) => insertTestItem(store, { title: 'Lemons' }),
     });

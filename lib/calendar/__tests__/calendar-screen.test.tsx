@@ -58,7 +58,7 @@ test('swipes between the items of one day in item detail', async () => {
     expect(screen.queryByDisplayValue('Rivers', queryOptions)).toBeNull();
 });
 
-test('moves today on at midnight', async () => {
+test('selects the new day at midnight', async () => {
     const { services } = await renderCalendar();
 
     await act(() => services.clock.advanceTime(millisecondsInDay));

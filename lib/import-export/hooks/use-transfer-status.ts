@@ -20,17 +20,17 @@ export interface TransferStatus {
 function useImportStatus(): TransferStatus | null {
     const { t } = useTranslation('import-export');
     const state = useImportState();
-    const ended = { route: 'Import', subtitle: t('showDetails') } as const;
+    const endedStatus = { route: 'Import', subtitle: t('showDetails') } as const;
     if (state.step === 'failed') {
         return {
-            ...ended,
+            ...endedStatus,
             icon: TriangleAlert,
             title: t(`import.failures.${state.failure}.title`),
         };
     }
     if (state.step === 'finished') {
         const title = t(`import.result.${getImportOutcome(state)}.title`);
-        return { ...ended, icon: state.isCancelled ? Pause : Check, title };
+        return { ...endedStatus, icon: state.isCancelled ? Pause : Check, title };
     }
     if (state.step !== 'importing') return null;
     const { source, itemCount } = state.preview;
@@ -47,15 +47,16 @@ function useImportStatus(): TransferStatus | null {
 function useExportStatus(): TransferStatus | null {
     const { t } = useTranslation('import-export');
     const state = useExportState();
-    const ended = { route: 'Export', subtitle: t('showDetails') } as const;
+    const endedStatus = { route: 'Export', subtitle: t('showDetails') } as const;
     if (state.step === 'failed') {
         return {
-            ...ended,
+            ...endedStatus,
             icon: TriangleAlert,
             title: t(`export.failures.${state.failure}.title`),
         };
     }
-    if (state.step === 'ready') return { ...ended, icon: Check, title: t('export.ready.title') };
+    if (state.step === 'ready')
+        return { ...endedStatus, icon: Check, title: t('export.ready.title') };
     if (state.step !== 'exporting') return null;
     return {
         route: 'Export',

@@ -4,7 +4,8 @@ import type { ExportState } from '@/lib/import-export/export/export-controller';
 import type { ImportState } from '@/lib/import-export/import/import-state';
 import type { Transfers } from '@/lib/import-export/transfers';
 
-export const [TransfersContext, useTransfers] = createRequiredContext<Transfers>('Transfers');
+export const [TransfersContext, useTransfers] =
+    createRequiredContext<Transfers>('TransfersContext');
 
 export function useImportState(): ImportState {
     return useObservableState(useTransfers().importController);

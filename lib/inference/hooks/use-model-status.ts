@@ -4,7 +4,7 @@ import type { ModelMonitor } from '@/lib/inference/model-monitor';
 import type { ModelStatus } from '@/services/local-model';
 
 export const [ModelMonitorContext, useModelMonitor] =
-    createRequiredContext<ModelMonitor>('ModelMonitor');
+    createRequiredContext<ModelMonitor>('ModelMonitorContext');
 
 /** Returns `null` until the status is known. */
 export function useModelStatus(): ModelStatus | null {

@@ -98,7 +98,7 @@ describe('tags', () => {
         await expectStoredItem(store, itemId, { tags: ['New York', 'food'] });
     });
 
-    test('Undo brings a removed tag back', async () => {
+    test('Undo restores a removed tag', async () => {
         const { store, itemId } = await openFirstItem({ tags });
         await pressButton('Remove tag New York');
         await expectStoredItem(store, itemId, { tags: [] });

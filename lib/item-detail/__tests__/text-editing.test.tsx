@@ -90,7 +90,7 @@ test('a failed write tells the user, and Try Again saves the text that was kept'
     await waitFor(() => expect(screen.queryByText('Your changes aren’t saved yet.')).toBeNull());
 });
 
-test('text whose write failed on leaving is there when the item is opened again', async () => {
+test('text whose write failed on leaving is shown when the item is opened again', async () => {
     const { store } = await openFirstItem({});
     failWrites(store);
     await typeText('Note', 'Bring cash');

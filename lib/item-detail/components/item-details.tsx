@@ -4,7 +4,7 @@ import { SortStatusLine } from '@/lib/classification/components/sort-status-line
 import { OcrStatusNotice } from '@/lib/ocr/components/ocr-status-notice';
 import { SummarySection } from '@/lib/summary/components/summary-section';
 import type { Item } from '@/stores/db/item-types';
-import { ItemFacts } from './item-facts';
+import { ItemMetadata } from './item-metadata';
 import { ItemTags } from './item-tags';
 import { NoteField } from './note-field';
 import { PageStatusNotice } from './page-status-notice';
@@ -18,7 +18,7 @@ export function ItemDetails({ item }: { item: Item }): ReactElement {
         <View className="gap-3.5">
             <View className="gap-1.5">
                 <TitleField item={item} />
-                <ItemFacts item={item} />
+                <ItemMetadata item={item} />
                 <TopicAndColor item={item} />
                 <ItemTags item={item} />
                 <SortStatusLine item={item} />

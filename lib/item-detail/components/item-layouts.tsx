@@ -23,7 +23,7 @@ export interface ItemLayoutProps {
     item: Item;
     isCurrent: boolean;
     headerActions: HeaderActions;
-    /** Absent for a text item, whose text takes its position. */
+    /** Absent for a text item, which shows its saved text instead. */
     media: ReactNode;
     details: ReactNode;
     actionBar: ReactNode;

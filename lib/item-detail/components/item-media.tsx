@@ -69,7 +69,7 @@ interface ItemMediaProps {
 
 /**
  * Fills its parent with a link's cover or with the pages of an item's photos and videos. A picture
- * has no pressed look, which would flash at the start of every swipe.
+ * has no pressed style, which would flash at the start of every swipe.
  */
 export function ItemMedia(props: ItemMediaProps): ReactElement {
     const { item, pictureIndex, onPictureIndexChange, onOpenViewer } = props;

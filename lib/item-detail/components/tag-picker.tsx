@@ -41,7 +41,7 @@ export function TagPicker({ item }: { item: Item }): ReactElement {
     const isNewLabel =
         typedLabels.length > 0 && !labels.some((label) => getLabelKey(label) === typedKey);
 
-    async function addAndClear(newLabels: string[]): Promise<void> {
+    async function addTagsAndClearText(newLabels: string[]): Promise<void> {
         if (newLabels.length === 0 || !(await addTags(newLabels))) return;
         setText((currentText) => (currentText === text ? '' : currentText));
     }
@@ -54,7 +54,7 @@ export function TagPicker({ item }: { item: Item }): ReactElement {
                 label={label}
                 isSelected={isOnItem}
                 icon={isOnItem ? Check : undefined}
-                onPress={() => (isOnItem ? removeTag(label) : addAndClear([label]))}
+                onPress={() => (isOnItem ? removeTag(label) : addTagsAndClearText([label]))}
             />
         );
     }
@@ -70,7 +70,7 @@ export function TagPicker({ item }: { item: Item }): ReactElement {
                 maxLength={LIMITS.labelLength}
                 className="mx-5 mb-2"
                 onChangeText={setText}
-                onSubmitEditing={() => addAndClear(typedLabels)}
+                onSubmitEditing={() => addTagsAndClearText(typedLabels)}
             />
             <SheetScrollView>
                 <View className="flex-row flex-wrap gap-x-2 gap-y-3 pt-2">
@@ -79,7 +79,7 @@ export function TagPicker({ item }: { item: Item }): ReactElement {
                             variant="accent"
                             icon={Plus}
                             label={t('tags.create', { label: typedLabels.join(', ') })}
-                            onPress={() => addAndClear(typedLabels)}
+                            onPress={() => addTagsAndClearText(typedLabels)}
                         />
                     )}
                     {labels.map(renderTag)}

@@ -51,10 +51,10 @@ export function useTextDraft({ draftKey, storedText, writeText }: TextDraftOptio
         storedTextRef.current = storedText;
     });
 
-    const hasStoreCaughtUp =
+    const isStoredTextUpToDate =
         typedText?.storedTextAtWrite !== undefined &&
         (storedText === typedText.text || storedText !== typedText.storedTextAtWrite);
-    if (hasStoreCaughtUp && !isEditing) setTypedText(null);
+    if (isStoredTextUpToDate && !isEditing) setTypedText(null);
 
     async function saveText(): Promise<void> {
         const text = unsavedTextRef.current;

@@ -25,7 +25,7 @@ test('a link saved offline shows its address and waits for a connection', async 
     expect(await findCard('site.example/figs')).toHaveTextContent(/Waiting for a connection/);
 });
 
-test('a picture that is not downloaded says so until its file arrives', async () => {
+test('a picture that is not downloaded shows a placeholder until its file exists', async () => {
     const { services, store } = await renderApp({
         seedStore: (store) => insertTestItem(store, { title: 'Figs', cover: COVER }),
     });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
 import { useScreenMargin } from '@/hooks/use-window-size';
-import { useShowEverything } from '@/lib/library/hooks/use-show-everything';
+import { useResetFilters } from '@/lib/library/hooks/use-reset-filters';
 import { kindFilterAtom } from '@/lib/library/stores/filter-atoms';
 
 const KIND_FILTERS = [undefined, 'web', 'photo', 'screenshot', 'video', 'app', 'text'] as const;
@@ -14,7 +14,7 @@ const KIND_FILTERS = [undefined, 'web', 'photo', 'screenshot', 'video', 'app', '
 export function FilterChips({ scopeName }: { scopeName: string | null }): ReactElement {
     const { t } = useTranslation('library');
     const paddingHorizontal = useScreenMargin();
-    const showEverything = useShowEverything();
+    const resetFilters = useResetFilters();
     const [selectedKind, setSelectedKind] = useAtom(kindFilterAtom);
     return (
         <ScrollView
@@ -32,7 +32,7 @@ export function FilterChips({ scopeName }: { scopeName: string | null }): ReactE
                         aria-label={t('header.removeFilter', { name: scopeName })}
                         endIcon={X}
                         className="max-w-[200px]"
-                        onPress={() => showEverything()}
+                        onPress={() => resetFilters()}
                     />
                 ) : null}
                 {KIND_FILTERS.map((kind) => (

@@ -12,7 +12,7 @@ import { KIND_ICONS } from '@/components/item-card/kind-icons';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useLibraryCounts } from '@/hooks/use-library-counts';
 import { isFiltered, type LibraryView } from '@/lib/library/hooks/use-library-view';
-import { useShowEverything } from '@/lib/library/hooks/use-show-everything';
+import { useResetFilters } from '@/lib/library/hooks/use-reset-filters';
 import { isArchiveShownAtom, kindFilterAtom } from '@/lib/library/stores/filter-atoms';
 import { WelcomeState } from './welcome-state';
 
@@ -23,7 +23,7 @@ type Content = ComponentProps<typeof EmptyState>;
 /** Explains the narrowest filter of `view`. Returns `null` when it has none. */
 function useFilterContent({ baseFilter, search }: LibraryView): Content | null {
     const { t } = useTranslation('library');
-    const showEverything = useShowEverything();
+    const resetFilters = useResetFilters();
     const setKind = useSetAtom(kindFilterAtom);
     const { kind, isArchived, topicId, tagKey, colors: [color] = [] } = baseFilter;
 
@@ -36,7 +36,7 @@ function useFilterContent({ baseFilter, search }: LibraryView): Content | null {
         return {
             ...content,
             message: t('empty.search.filteredMessage'),
-            action: { label: t('empty.search.action'), onPress: () => showEverything(search.text) },
+            action: { label: t('empty.search.action'), onPress: () => resetFilters(search.text) },
         };
     }
     if (kind) {
@@ -48,7 +48,7 @@ function useFilterContent({ baseFilter, search }: LibraryView): Content | null {
         };
     }
 
-    const action = { label: t('empty.showEverything'), onPress: () => showEverything() };
+    const action = { label: t('empty.showEverything'), onPress: () => resetFilters() };
     if (isArchived) {
         return {
             icon: Archive,

@@ -30,7 +30,7 @@ export function LibraryHeader({ hasFilters }: LibraryHeaderProps): ReactElement 
     const scopeName = useScopeName();
     const { openAddSheet } = useAddSheet();
     const newWindowAction = useNewWindowAction();
-    const hasRoomForNewWindow = useWindowWidth() >= NEW_WINDOW_BUTTON_MIN_WIDTH;
+    const isNewWindowButtonShown = useWindowWidth() >= NEW_WINDOW_BUTTON_MIN_WIDTH;
     const isSelecting = useAtomValue(isSelectingAtom);
     const [isArchiveShown, setIsArchiveShown] = useAtom(isArchiveShownAtom);
     const title = isArchiveShown ? t('header.archive') : (scopeName ?? t('common:screens.library'));
@@ -42,7 +42,7 @@ export function LibraryHeader({ hasFilters }: LibraryHeaderProps): ReactElement 
         >
             <ScreenHeader title={title}>
                 {hasFilters && isWideWindow && <SearchInput className="me-2.5 w-[310px]" />}
-                {newWindowAction && hasRoomForNewWindow && <IconButton {...newWindowAction} />}
+                {newWindowAction && isNewWindowButtonShown && <IconButton {...newWindowAction} />}
                 <IconButton
                     icon={Archive}
                     variant={isArchiveShown ? 'accent' : 'secondary'}

@@ -4,7 +4,7 @@ import { useBackHandler } from '@/hooks/use-back-handler';
 import { isSelectingAtom, selectedIdsAtom } from '@/lib/library/stores/selection-atoms';
 import { searchForAtom } from '@/lib/search/stores/search-atoms';
 import { isFiltered, type LibraryView } from './use-library-view';
-import { useShowEverything } from './use-show-everything';
+import { useResetFilters } from './use-reset-filters';
 
 /** Android's back button ends the selection, then the search, then the filters. Sheets go first. */
 export function useLibraryBackHandler({ baseFilter, search }: LibraryView): void {
@@ -12,11 +12,11 @@ export function useLibraryBackHandler({ baseFilter, search }: LibraryView): void
     const isSelecting = useAtomValue(isSelectingAtom);
     const setSelectedIds = useSetAtom(selectedIdsAtom);
     const searchFor = useSetAtom(searchForAtom);
-    const showEverything = useShowEverything();
+    const resetFilters = useResetFilters();
 
     useBackHandler(isFocused && (isSelecting || search !== null || isFiltered(baseFilter)), () => {
         if (isSelecting) setSelectedIds(null);
         else if (search) searchFor('');
-        else showEverything();
+        else resetFilters();
     });
 }

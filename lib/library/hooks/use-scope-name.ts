@@ -5,7 +5,7 @@ import { useStoreQuery } from '@/hooks/use-store-query';
 import { getTagLabel } from '@/stores/db/tag-label';
 import { getTopic, resolveTopicId } from '@/stores/db/topics';
 
-/** Moves the route on to the successor of a merged topic, and off a deleted one. */
+/** Sets the route's `topicId` to the successor of a merged topic, and clears it for a deleted one. */
 function useTopicName(topicId: string | undefined): string | undefined {
     const navigation = useAppNavigation();
     const { data: topic, isFetching } = useStoreQuery({

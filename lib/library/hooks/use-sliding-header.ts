@@ -25,7 +25,7 @@ export function useSlidingHeader(isEnabled: boolean, filter: ItemFilter): Slidin
     const hiddenFraction = useSharedValue(0);
     const isHiddenRef = useRef(false);
     /** The offset at which the list last moved in the direction that keeps the header as it is. */
-    const turningOffsetRef = useRef(0);
+    const reversalOffsetRef = useRef(0);
 
     useEffect(() => {
         isHiddenRef.current = false;
@@ -38,11 +38,11 @@ export function useSlidingHeader(isEnabled: boolean, filter: ItemFilter): Slidin
             // The bounce at the end of the list is not a scroll up.
             const offset = Math.min(contentOffset.y, contentSize.height - layoutMeasurement.height);
             const wasHidden = isHiddenRef.current;
-            const distance = (offset - turningOffsetRef.current) * (wasHidden ? -1 : 1);
-            const hasTurned = distance > SCROLL_THRESHOLD;
-            if (distance < 0 || hasTurned) turningOffsetRef.current = offset;
+            const distance = (offset - reversalOffsetRef.current) * (wasHidden ? -1 : 1);
+            const hasReversed = distance > SCROLL_THRESHOLD;
+            if (distance < 0 || hasReversed) reversalOffsetRef.current = offset;
 
-            const isHidden = offset > height && (hasTurned ? !wasHidden : wasHidden);
+            const isHidden = offset > height && (hasReversed ? !wasHidden : wasHidden);
             if (isHidden === wasHidden) return;
             isHiddenRef.current = isHidden;
             hiddenFraction.set(withTiming(Number(isHidden), { duration: SLIDE_DURATION_MS }));

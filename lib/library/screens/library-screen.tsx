@@ -16,8 +16,8 @@ import { SelectionHeader } from '@/lib/library/components/selection-header';
 import { useHasItems } from '@/lib/library/hooks/use-has-items';
 import { useLibraryBackHandler } from '@/lib/library/hooks/use-library-back-handler';
 import { isFiltered, useLibraryView } from '@/lib/library/hooks/use-library-view';
+import { useResetFilters } from '@/lib/library/hooks/use-reset-filters';
 import { useSelectionPruning } from '@/lib/library/hooks/use-selection-pruning';
-import { useShowEverything } from '@/lib/library/hooks/use-show-everything';
 import { useSlidingHeader } from '@/lib/library/hooks/use-sliding-header';
 import { isArchiveShownAtom } from '@/lib/library/stores/filter-atoms';
 import { isSelectingAtom } from '@/lib/library/stores/selection-atoms';
@@ -37,14 +37,14 @@ export function LibraryScreen(): ReactElement {
     const isTyping = useIsTyping();
     const header = useSlidingHeader(!isWideWindow && !isTyping, view.filter);
     const paddingHorizontal = useScreenMargin();
-    const showEverything = useShowEverything();
+    const resetFilters = useResetFilters();
     const isSelecting = useAtomValue(isSelectingAtom);
     const setIsArchiveShown = useSetAtom(isArchiveShownAtom);
     const hasItems = useHasItems();
     const { search, baseFilter, filter } = shownView;
 
     function showNewSave(): void {
-        showEverything();
+        resetFilters();
         gridRef.current?.scrollToStart();
     }
 

@@ -24,7 +24,7 @@ function SizeStepper({ appearance, onChange }: AppearanceProps): ReactElement {
     const { t } = useTranslation('reader');
     const smallerSize = TEXT_SIZES.filter((size) => size < appearance.textSize).at(-1);
     const largerSize = TEXT_SIZES.find((size) => size > appearance.textSize);
-    const number = TEXT_SIZES.indexOf(appearance.textSize) + 1;
+    const stepNumber = TEXT_SIZES.indexOf(appearance.textSize) + 1;
 
     function changeSize(textSize: number | undefined): void {
         if (textSize !== undefined) onChange({ ...appearance, textSize });
@@ -43,7 +43,10 @@ function SizeStepper({ appearance, onChange }: AppearanceProps): ReactElement {
                 accessible
                 role="img"
                 aria-live="polite"
-                aria-label={t('appearance.sizeStep', { number, total: TEXT_SIZES.length })}
+                aria-label={t('appearance.sizeStep', {
+                    number: stepNumber,
+                    total: TEXT_SIZES.length,
+                })}
                 className="flex-1 flex-row gap-1"
             >
                 {TEXT_SIZES.map((size) => (

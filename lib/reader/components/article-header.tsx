@@ -26,7 +26,7 @@ export function ArticleHeader({ item, typography }: ArticleHeaderProps): ReactEl
     const fontSize = Math.min(Math.round(typography.textSize * TITLE_SIZE_RATIO), MAX_TITLE_SIZE);
     const sources = uniq(compact([item.community, item.siteName || getUrlHost(item.url)]));
     const readingMinutes = getReadingMinutes(item.wordCount);
-    const facts = compact([
+    const metadataTexts = compact([
         readingMinutes > 0 && t('item-detail:facts.readingTime', { count: readingMinutes }),
         item.wordCount > 0 && t('availableOffline'),
     ]);
@@ -54,9 +54,9 @@ export function ArticleHeader({ item, typography }: ArticleHeaderProps): ReactEl
             >
                 {getCardTitle(item)}
             </Text>
-            {facts.length > 0 && (
+            {metadataTexts.length > 0 && (
                 <Text variant="footnote" color="muted" className="mt-2">
-                    {facts.join(' · ')}
+                    {metadataTexts.join(' · ')}
                 </Text>
             )}
         </ReaderColumn>

@@ -59,7 +59,12 @@ interface MissingTextProps extends TextLoad {
 }
 
 /** The reader without text: a placeholder while it loads, or else the reason and the next step. */
-export function MissingText({ item, typography, status, retry }: MissingTextProps): ReactElement {
+export function MissingText({
+    item,
+    typography,
+    status,
+    retryLoad,
+}: MissingTextProps): ReactElement {
     const { t } = useTranslation(['reader', 'common']);
     const openUrl = useOpenUrl();
     const paddingBottom = useSafeAreaInsets().bottom + 48;
@@ -82,7 +87,7 @@ export function MissingText({ item, typography, status, retry }: MissingTextProp
                             <Button
                                 variant="secondary"
                                 label={t('common:actions.tryAgain')}
-                                onPress={retry}
+                                onPress={retryLoad}
                             />
                         )}
                         {status !== 'offline' && (

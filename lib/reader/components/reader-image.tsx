@@ -40,7 +40,7 @@ function MissingImage({ alt, isOffline }: { alt: string; isOffline: boolean }): 
     );
 }
 
-/** Returns `undefined` while loading and `null` for an image that cannot be had. */
+/** Returns `undefined` while loading and `null` for an image that is unavailable. */
 function useCachedImageUri(
     itemId: string,
     url: string,

@@ -8,7 +8,7 @@ export type TextLoadStatus = FullTextStatus | 'loading';
 
 export interface TextLoad {
     status: TextLoadStatus;
-    retry(): void;
+    retryLoad(): void;
 }
 
 /** Completes the item's text while the reader is open, and again when the network returns. */
@@ -31,5 +31,5 @@ export function useFullText(itemId: string): TextLoad {
         return () => controller.abort();
     }, [isOffline, itemId, retryCount, runAction, services]);
 
-    return { status, retry: () => setRetryCount((count) => count + 1) };
+    return { status, retryLoad: () => setRetryCount((count) => count + 1) };
 }

@@ -19,15 +19,15 @@ export function SearchInput({ className }: { className?: string }): ReactElement
     const { t } = useTranslation('library');
     const [typedText, setTypedText] = useAtom(typedTextAtom);
     const setSearchedText = useSetAtom(searchedTextAtom);
-    const searchAfterPause = useMemo(
+    const debouncedSearch = useMemo(
         () => debounce(setSearchedText, SEARCH_DEBOUNCE_MS),
         [setSearchedText]
     );
 
     useEffect(() => {
-        searchAfterPause(typedText);
-        return searchAfterPause.cancel;
-    }, [searchAfterPause, typedText]);
+        debouncedSearch(typedText);
+        return debouncedSearch.cancel;
+    }, [debouncedSearch, typedText]);
 
     const inputRef = useRef<TextInputInstance>(null);
     const isScreenFocused = useIsFocused();

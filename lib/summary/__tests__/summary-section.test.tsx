@@ -24,7 +24,7 @@ async function requestSummary(status: ModelStatus, delayMs: number) {
     return services;
 }
 
-test('after 60 s, Try Again makes the summary', async () => {
+test('after the 60 s timeout, Try Again creates the summary', async () => {
     const { localModel, clock } = await requestSummary('available', 61_000);
     await waitFor(() => expect(localModel.inferences).toHaveLength(1));
     await act(() => clock.advanceTime(61_000));
@@ -35,7 +35,7 @@ test('after 60 s, Try Again makes the summary', async () => {
     expect(await screen.findByText('The first point.')).toBeVisible();
 });
 
-test('Cancel brings the Summarize button back', async () => {
+test('Cancel shows the Summarize button again', async () => {
     await requestSummary('available', 5000);
     await screen.findByRole('progressbar', { name: 'Finding the main points…' });
 

@@ -8,8 +8,8 @@ import type { SummaryProgress } from '@/lib/summary/create-summary';
 import { SummaryCard } from './summary-card';
 
 const PLACEHOLDER_WIDTHS = ['94%', '78%', '86%'] as const;
-/** Where the bar stands when each step begins. */
-const STEP_STARTS = { loading: 0.05, summarizing: 0.2 };
+/** The progress, from 0 to 1, at which each step begins. */
+const STEP_START_FRACTIONS = { loading: 0.05, summarizing: 0.2 };
 
 interface RunningSummaryProps {
     progress: SummaryProgress;
@@ -19,7 +19,7 @@ interface RunningSummaryProps {
 export function RunningSummary({ progress, onCancel }: RunningSummaryProps): ReactElement {
     const { t } = useTranslation(['model', 'common']);
     const label = t(`summary.${progress.step}`);
-    const start = STEP_STARTS[progress.step];
+    const start = STEP_START_FRACTIONS[progress.step];
     return (
         <SummaryCard action={{ label: t('common:actions.cancel'), onPress: onCancel }}>
             <View aria-hidden className="gap-3 py-1.5">

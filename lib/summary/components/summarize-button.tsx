@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 
-/** Takes the place of the summary card, with its icon and title in the same position. */
+/** Replaces the summary card, with its icon and title in the same position. */
 export function SummarizeButton({ onPress }: { onPress(): void }): ReactElement {
     const { t } = useTranslation('model');
     return (

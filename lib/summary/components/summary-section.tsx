@@ -20,7 +20,7 @@ import { SummarizeButton } from './summarize-button';
 import { SummaryCard } from './summary-card';
 import { SummaryPoints } from './summary-points';
 
-const FINISHING_PROGRESS = { step: 'summarizing', fraction: 1 } as const;
+const COMPLETE_PROGRESS = { step: 'summarizing', fraction: 1 } as const;
 
 export function SummarySection({ item }: { item: Item }): ReactElement | null {
     const { t } = useTranslation(['model', 'common']);
@@ -45,9 +45,7 @@ export function SummarySection({ item }: { item: Item }): ReactElement | null {
 
     // The stored outcome is read a moment after the progress has ended.
     if (progress || summary?.state === 'running') {
-        return (
-            <RunningSummary progress={progress ?? FINISHING_PROGRESS} onCancel={cancelSummary} />
-        );
+        return <RunningSummary progress={progress ?? COMPLETE_PROGRESS} onCancel={cancelSummary} />;
     }
     if (summary?.content) {
         const action = { label: t('summary.summarizeAgain'), onPress: requestSummary };

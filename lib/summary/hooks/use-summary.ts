@@ -6,7 +6,7 @@ import type { SummaryController } from '@/lib/summary/summary-controller';
 import { getSummary, type Summary } from '@/stores/db/summaries';
 
 export const [SummaryControllerContext, useSummaryController] =
-    createRequiredContext<SummaryController>('SummaryController');
+    createRequiredContext<SummaryController>('SummaryControllerContext');
 
 /** Returns `undefined` while loading and `null` for an item that was never summarized. */
 export function useSummary(itemId: string): Summary | null | undefined {

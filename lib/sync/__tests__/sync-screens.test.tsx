@@ -114,7 +114,7 @@ test('keeps a note that arrives during typing under the typed one until it is di
     await waitFor(() => expect(screen.queryByText('Book the hut')).toBeNull());
 });
 
-test('a device with a model sorts what one without it skipped, and sends the result back', async () => {
+test('a device with a model classifies what one without it skipped, and sends the result back', async () => {
     const cloud = createFakeCloud();
     const tabletServices = createTestServices({ cloud });
     tabletServices.localModel.setStatus('available');

@@ -5,7 +5,7 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { useAction } from '@/hooks/use-action';
 import { useServices } from '@/hooks/use-services';
 import { useOtherAccountId, useSyncController } from '@/lib/sync/hooks/use-sync-controller';
-import { postponedAccountIdAtom } from '@/lib/sync/stores/account-question';
+import { postponedAccountIdAtom } from '@/lib/sync/stores/postponed-account-atom';
 
 /** Asks before the library is uploaded to a cloud account other than its own. */
 export function OtherAccountDialog(): ReactElement | null {

@@ -9,7 +9,7 @@ import { useAction } from '@/hooks/use-action';
 import { useServices } from '@/hooks/use-services';
 import { useSyncController, useSyncState } from '@/lib/sync/hooks/use-sync-controller';
 import type { SyncStatus, SyncStatusType } from '@/lib/sync/hooks/use-sync-status';
-import { postponedAccountIdAtom } from '@/lib/sync/stores/account-question';
+import { postponedAccountIdAtom } from '@/lib/sync/stores/postponed-account-atom';
 import { STATUS_ICONS } from './status-icons';
 
 function StatusAction({ statusType }: { statusType: SyncStatusType }): ReactElement {

@@ -43,7 +43,7 @@ function LabelMenu({ type, labels, editor }: LabelDialogsProps): ReactElement {
             isOpen={label !== undefined}
             title={label?.name}
             actions={actions}
-            onClose={editor.close}
+            onClose={editor.closeStep}
         />
     );
 }
@@ -51,14 +51,14 @@ function LabelMenu({ type, labels, editor }: LabelDialogsProps): ReactElement {
 function CreateSheet({ labels, editor }: LabelDialogsProps): ReactElement {
     const { t } = useTranslation('topics');
     function getErrorMessage(name: string): string | undefined {
-        const namesake = findLabelByName(labels, name);
-        return namesake && t('topic.exists', { name: namesake.name });
+        const existingLabel = findLabelByName(labels, name);
+        return existingLabel && t('topic.exists', { name: existingLabel.name });
     }
     return (
         <Sheet
             isOpen={editor.step?.name === 'create'}
             title={t('create.title')}
-            onClose={editor.close}
+            onClose={editor.closeStep}
         >
             <NameForm
                 type="topic"
@@ -75,14 +75,18 @@ function RenameSheet({ type, labels, editor }: LabelDialogsProps): ReactElement 
     const label = editor.step?.name === 'rename' ? editor.step.label : undefined;
 
     async function submitName(name: string): Promise<void> {
-        if (!label || name === label.name) return editor.close();
-        const namesake = findLabelByName(labels, name);
-        if (!namesake || namesake.id === label.id) return editor.renameLabel(label, name);
-        editor.openStep({ name: 'rename', label, mergeTarget: namesake });
+        if (!label || name === label.name) return editor.closeStep();
+        const existingLabel = findLabelByName(labels, name);
+        if (!existingLabel || existingLabel.id === label.id) return editor.renameLabel(label, name);
+        editor.openStep({ name: 'rename', label, mergeTarget: existingLabel });
     }
 
     return (
-        <Sheet isOpen={label !== undefined} title={t(`${type}.renameTitle`)} onClose={editor.close}>
+        <Sheet
+            isOpen={label !== undefined}
+            title={t(`${type}.renameTitle`)}
+            onClose={editor.closeStep}
+        >
             <NameForm
                 key={label?.id}
                 type={type}
@@ -104,7 +108,7 @@ function MergeSheet({ labels, editor }: LabelDialogsProps): ReactElement {
             isOpen={label !== undefined}
             title={hasLargeText ? t('merge.action') : t('merge.pickerTitle', { name: label?.name })}
             layout="list"
-            onClose={editor.close}
+            onClose={editor.closeStep}
         >
             {label && (
                 <MergeTargetPicker
@@ -129,7 +133,7 @@ function Confirmation({ type, editor }: LabelDialogsProps): ReactElement | null 
                 confirmLabel={t(`${type}.deleteAction`)}
                 isDestructive
                 onConfirm={() => editor.deleteLabel(step.label)}
-                onCancel={editor.close}
+                onCancel={editor.closeStep}
             />
         );
     }
@@ -148,7 +152,7 @@ function Confirmation({ type, editor }: LabelDialogsProps): ReactElement | null 
     );
 }
 
-/** The sheet or question of the editor's current step. */
+/** The sheet or dialog of the editor's current step. */
 export function LabelDialogs(props: LabelDialogsProps): ReactElement {
     return (
         <>

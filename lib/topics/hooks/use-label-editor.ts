@@ -9,7 +9,7 @@ import { nameDraftAtom } from '@/lib/topics/stores/name-draft-atom';
 import { findOrCreateTopic } from '@/stores/db/topics';
 import type { Transaction } from '@/stores/db/transaction';
 
-/** The open sheet or dialog. With `mergeTarget`, the question to merge is open above the sheet. */
+/** The open sheet or dialog. With `mergeTarget`, the merge dialog is open above the sheet. */
 type EditorStep =
     | { name: 'create'; label?: undefined; mergeTarget?: undefined }
     | { name: 'menu' | 'rename' | 'merge' | 'delete'; label: Label; mergeTarget?: Label };
@@ -18,7 +18,7 @@ export interface LabelEditor {
     step: EditorStep | null;
     /** Opens the paywall in place of `step` after the trial. */
     openStep(step: EditorStep): void;
-    close(): void;
+    closeStep(): void;
     createTopic(name: string): Promise<void>;
     renameLabel(label: Label, name: string): Promise<void>;
     mergeLabel(label: Label, target: Label): Promise<void>;
@@ -48,7 +48,7 @@ export function useLabelEditor(): LabelEditor {
     return {
         step,
         openStep: (newStep) => runAction(() => setStep(newStep)),
-        close: () => setStep(null),
+        closeStep: () => setStep(null),
         createTopic: (name) =>
             writeEdit(
                 (transaction) => findOrCreateTopic(transaction, name, 'user'),
@@ -59,7 +59,7 @@ export function useLabelEditor(): LabelEditor {
                 (transaction) => renameLabel(transaction, label, name),
                 t('rename.done', { name })
             ),
-        // A question closes before its write, so that a second press cannot repeat it.
+        // A dialog closes before its write, so that a second press cannot repeat it.
         mergeLabel(label, target) {
             setStep(null);
             return writeEdit(

@@ -18,7 +18,7 @@ interface TrashRowProps {
     card: ItemCard;
     remainingDayCount: number;
     onRestore(): void;
-    /** Receives the row's title, shortened for a question. */
+    /** Receives the row's title, truncated for the confirmation dialog. */
     onDelete(title: string): void;
 }
 

@@ -12,7 +12,7 @@ export function useNewWindowAction(itemId?: string): Action | null {
     const { windowManager } = useServices();
     const showToast = useToast();
 
-    function onFailure(error: unknown): void {
+    function handleFailure(error: unknown): void {
         logError('Opening a window', error);
         showToast({ message: t('openFailed'), icon: CircleAlert });
     }
@@ -21,6 +21,6 @@ export function useNewWindowAction(itemId?: string): Action | null {
     return {
         label: t(itemId ? 'openInNewWindow' : 'newWindow'),
         icon: AppWindow,
-        onPress: () => windowManager.openWindow({ itemId, onFailure }),
+        onPress: () => windowManager.openWindow({ itemId, onFailure: handleFailure }),
     };
 }

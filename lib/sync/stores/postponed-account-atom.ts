@@ -1,4 +1,4 @@
 import { atom } from 'jotai';
 
-/** The account whose question the user has put off in this window. */
+/** The account whose confirmation dialog the user has postponed in this window. */
 export const postponedAccountIdAtom = atom<string | null>(null);

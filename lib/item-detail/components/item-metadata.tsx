@@ -15,14 +15,14 @@ import { getReadingMinutes } from '@/utils/reading-time';
 import { getUrlHost } from '@/utils/url-host';
 
 /** The line under the title: where the item comes from, when it was saved and how long it is. */
-export function ItemFacts({ item }: { item: Item }): ReactElement {
+export function ItemMetadata({ item }: { item: Item }): ReactElement {
     const { t } = useTranslation('item-detail');
     const { formatDate } = useFormatters();
     const { clock } = useServices();
     const dateStyle = isSameYear(item.createdAt, clock.getTime()) ? 'monthDay' : 'date';
     const readingMinutes = isReadableKind(item.kind) ? getReadingMinutes(item.wordCount) : 0;
 
-    const facts = compact([
+    const metadataTexts = compact([
         item.community,
         item.developer,
         item.siteName || getUrlHost(item.url),
@@ -35,7 +35,7 @@ export function ItemFacts({ item }: { item: Item }): ReactElement {
         <View className="flex-row items-center gap-1.5">
             <Icon icon={KIND_ICONS[item.kind]} size={14} color="muted" />
             <Text variant="footnote" color="muted" className="flex-1">
-                {uniq(facts).join(' · ')}
+                {uniq(metadataTexts).join(' · ')}
             </Text>
         </View>
     );

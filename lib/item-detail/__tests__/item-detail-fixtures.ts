@@ -1,9 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import type { NewItem } from '@/stores/db/insert-items';
 import { insertItems } from '@/stores/db/insert-items';
-import { getItem } from '@/stores/db/item-queries';
-import type { Item } from '@/stores/db/item-types';
-import type { Store } from '@/stores/db/store';
 import { createTestItem } from '@/test/insert-test-item';
 import { pressButton, renderApp } from '@/test/render-app';
 
@@ -21,16 +18,6 @@ export async function openFirstItem(...items: Partial<NewItem>[]) {
     return { ...app, itemId: firstItem?.id ?? '', itemIds: newItems.map(({ id }) => id) };
 }
 
-/** Focuses the input with this label and replaces its text. */
-export async function typeText(label: string, text: string) {
-    await fireEvent(await screen.findByLabelText(label), 'focus');
-    await fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 export function swipeToItem(pageIndex: number) {
     return fireEvent(screen.getByTestId('item-pager'), 'pageIndexChange', pageIndex);
-}
-
-export function expectStoredItem(store: Store, itemId: string, expected: Partial<Item>) {
-    return waitFor(async () => expect(await getItem(store, itemId)).toMatchObject(expected));
 }

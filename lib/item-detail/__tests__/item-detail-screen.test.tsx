@@ -2,8 +2,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import range from 'lodash/range';
 import { moveItemsToTrash } from '@/stores/db/item-edits';
 import { deleteItemRows } from '@/stores/db/purge';
+import { expectStoredItem } from '@/test/item-detail-screen';
+import { findCard, queryCard } from '@/test/library-screen';
 import { pressButton } from '@/test/render-app';
-import { expectStoredItem, openFirstItem, swipeToItem } from './item-detail-fixtures';
+import { openFirstItem, swipeToItem } from './item-detail-fixtures';
 
 const HIDDEN = { includeHiddenElements: true };
 
@@ -113,8 +115,8 @@ describe('tags', () => {
 
         await pressButton('Show items tagged New York');
 
-        await screen.findByRole('button', { name: /^Ridge walks,/ });
-        await waitFor(() => expect(screen.queryByRole('button', { name: /^Second,/ })).toBeNull());
+        await findCard('Ridge walks');
+        await waitFor(() => expect(queryCard('Second')).toBeNull());
     });
 
     test('pressing a tag of an archived item lists the archived items that have it', async () => {
@@ -125,7 +127,7 @@ describe('tags', () => {
         await pressButton('Show items tagged New York');
 
         expect(await screen.findByRole('heading', { name: 'Archive' })).toBeOnTheScreen();
-        expect(await screen.findByRole('button', { name: /^Ridge walks,/ })).toBeOnTheScreen();
+        expect(await findCard('Ridge walks')).toBeOnTheScreen();
     });
 });
 

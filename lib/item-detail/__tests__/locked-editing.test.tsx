@@ -5,12 +5,12 @@ import { RuntimeProvider } from '@/app/runtime-provider';
 import { isPaywallOpenAtom } from '@/hooks/use-action';
 import { NoteField } from '@/lib/item-detail/components/note-field';
 import { createI18n } from '@/locales/create-i18n';
-import { mergeEntitlement } from '@/stores/db/entitlement';
 import { getItems } from '@/stores/db/item-queries';
 import { createTestServices } from '@/test/create-test-services';
 import { insertTestItem } from '@/test/insert-test-item';
+import { expectStoredItem, typeText } from '@/test/item-detail-screen';
+import { endTrial } from '@/test/purchase';
 import { launchApp } from '@/test/render-app';
-import { expectStoredItem, typeText } from './item-detail-fixtures';
 
 async function renderNoteField() {
     const runtime = await launchApp(createTestServices()).getRuntime();
@@ -29,14 +29,12 @@ async function renderNoteField() {
             </I18nextProvider>
         </JotaiProvider>
     );
-    const endTrial = () =>
-        store.write((transaction) => mergeEntitlement(transaction, { trialStart: 0 }));
-    return { store, itemId, windowState, endTrial };
+    return { store, itemId, windowState };
 }
 
 test('after the trial, focusing a field opens the paywall and no keyboard', async () => {
-    const { windowState, endTrial } = await renderNoteField();
-    await endTrial();
+    const { store, windowState } = await renderNoteField();
+    await endTrial(store);
 
     await fireEvent(screen.getByLabelText('Note'), 'focus');
 
@@ -47,9 +45,9 @@ test('after the trial, focusing a field opens the paywall and no keyboard', asyn
 });
 
 test('text that was typed before the trial ended is saved', async () => {
-    const { store, itemId, endTrial } = await renderNoteField();
+    const { store, itemId } = await renderNoteField();
     await typeText('Note', 'Bring cash');
-    await endTrial();
+    await endTrial(store);
 
     await fireEvent(screen.getByLabelText('Note'), 'blur');
 

@@ -5,9 +5,10 @@ import { MAX_PART_LENGTH } from '@/lib/item-detail/text-parts';
 import { setItemNote, setItemTitle } from '@/stores/db/item-edits';
 import { getItemText } from '@/stores/db/item-queries';
 import type { Store } from '@/stores/db/store';
+import { expectStoredItem, typeText } from '@/test/item-detail-screen';
 import { pressButton } from '@/test/render-app';
 import { LIMITS } from '@/utils/limits';
-import { expectStoredItem, openFirstItem, swipeToItem, typeText } from './item-detail-fixtures';
+import { openFirstItem, swipeToItem } from './item-detail-fixtures';
 
 function failWrites(store: Store) {
     jest.spyOn(console, 'error').mockImplementation(noop);

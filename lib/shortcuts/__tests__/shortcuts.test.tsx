@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getItem } from '@/stores/db/item-queries';
 import { createTestServices } from '@/test/create-test-services';
 import { insertTestItem } from '@/test/insert-test-item';
+import { openItem } from '@/test/item-detail-screen';
 import { findCard, queryCard, selectCards } from '@/test/library-screen';
 import {
     pressButton,
@@ -32,7 +33,7 @@ async function renderLibrary(services = createTestServices()) {
 
 async function renderItem(title: string) {
     const app = await renderLibrary();
-    await fireEvent.press(await findCard(title));
+    await openItem(title);
     await screen.findByDisplayValue(title);
     return app;
 }

@@ -1,5 +1,4 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { expectStoredItem, typeText } from '@/lib/item-detail/__tests__/item-detail-fixtures';
 import { AUTOSAVE_DELAY_MS } from '@/lib/item-detail/hooks/use-text-draft';
 import { setItemNote } from '@/stores/db/item-edits';
 import { REMOTE_JOB_DELAY_MS } from '@/stores/db/sync/remote-jobs';
@@ -7,6 +6,7 @@ import { createTestServices, type TestServices } from '@/test/create-test-servic
 import { FAKE_CLASSIFICATION } from '@/test/fakes/local-model';
 import { createFakeCloud, createFakeSyncStore } from '@/test/fakes/sync-store';
 import { insertTestItem } from '@/test/insert-test-item';
+import { expectStoredItem, typeText } from '@/test/item-detail-screen';
 import { launchApp, pressButton, pressDrawerRow, renderApp } from '@/test/render-app';
 import { getCloudText, insertTestPhoto, openSyncDevice } from '@/test/sync-device';
 

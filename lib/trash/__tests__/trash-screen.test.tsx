@@ -1,11 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { millisecondsInDay } from 'date-fns/constants';
 import { RETENTION_MS } from '@/lib/trash/retention';
-import { mergeEntitlement } from '@/stores/db/entitlement';
 import { getItem } from '@/stores/db/item-queries';
 import { createTestServices, openTestStore } from '@/test/create-test-services';
 import { TEST_START_TIME } from '@/test/fakes/clock';
 import { insertTestItem } from '@/test/insert-test-item';
+import { endTrial } from '@/test/purchase';
 import { pressButton, pressDrawerRow, renderApp } from '@/test/render-app';
 
 async function renderTrash() {
@@ -41,9 +40,8 @@ test('Empty Trash removes nothing when it is cancelled', async () => {
 });
 
 test('Empty Trash works after the trial', async () => {
-    const { services, store } = await renderTrash();
-    const trialStart = services.clock.getTime() - 6 * millisecondsInDay;
-    await store.write((transaction) => mergeEntitlement(transaction, { trialStart }));
+    const { store } = await renderTrash();
+    await endTrial(store);
 
     await pressButton('Empty Trash');
     await screen.findByText(/^2 items will be removed/);

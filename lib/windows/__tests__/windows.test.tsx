@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import noop from 'lodash/noop';
 import { createTestServices } from '@/test/create-test-services';
 import { insertTestItem } from '@/test/insert-test-item';
+import { openItem } from '@/test/item-detail-screen';
 import { findCard, queryCard, selectCards, typeSearchText } from '@/test/library-screen';
 import { pressButton, renderApp, renderWindow } from '@/test/render-app';
 
@@ -39,7 +40,7 @@ describe('opening a window', () => {
 
     test('Open in New Window requests a window on the item', async () => {
         const { services } = await renderFirstWindow();
-        await fireEvent.press(await findCard('Figs'));
+        await openItem('Figs');
 
         await pressButton('More actions');
         await pressButton('Open in New Window');
@@ -94,7 +95,7 @@ describe('each window has its own', () => {
     test('navigation', async () => {
         const firstWindow = await renderTwoWindows();
 
-        await fireEvent.press(await findCard('Figs'));
+        await openItem('Figs');
         await screen.findByDisplayValue('Figs');
 
         expect(firstWindow.queryByDisplayValue('Figs')).toBeNull();
@@ -153,7 +154,7 @@ describe('a change in one window', () => {
 
     test('that deletes an item closes it in the other, with a message', async () => {
         const { firstWindow, openSecondWindow } = await renderFirstWindow();
-        await fireEvent.press(await findCard('Figs'));
+        await openItem('Figs');
         await screen.findByDisplayValue('Figs');
         await openSecondWindow('Figs');
 

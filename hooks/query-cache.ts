@@ -64,8 +64,9 @@ async function refreshCards(store: Store, query: Query, itemIds: Set<string>): P
 }
 
 /**
- * Creates the process's query cache and keeps it consistent with `store`. Changes that arrive during a
- * refresh are merged into the next one, so a long import cannot flood the screens with reads.
+ * Creates the process's query cache and keeps it consistent with `store`. Changes that arrive
+ * during a refresh are merged into the next one, so a long import cannot flood the screens with
+ * reads.
  */
 export function startQueryCache(store: Store): QueryCache {
     const queryClient = new QueryClient({

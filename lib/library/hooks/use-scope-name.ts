@@ -5,7 +5,7 @@ import { useStoreQuery } from '@/hooks/use-store-query';
 import { getTagLabel } from '@/stores/db/tag-label';
 import { getTopic, resolveTopicId } from '@/stores/db/topics';
 
-/** Sets the route's `topicId` to the successor of a merged topic, and clears it for a deleted one. */
+/** Sets the route's `topicId` to a merged topic's successor, and clears it for a deleted topic. */
 function useTopicName(topicId: string | undefined): string | undefined {
     const navigation = useAppNavigation();
     const { data: topic, isFetching } = useStoreQuery({

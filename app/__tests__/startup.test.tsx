@@ -1,9 +1,9 @@
-import * as itemQueries from '@/stores/db/item-queries';
-import { addCleanup } from '@/test/cleanup';
-import { insertTestItem } from '@/test/insert-test-item';
 import { screen } from '@testing-library/react-native';
 import noop from 'lodash/noop';
+import * as itemQueries from '@/stores/db/item-queries';
+import { addCleanup } from '@/test/cleanup';
 import { createTestServices } from '@/test/create-test-services';
+import { insertTestItem } from '@/test/insert-test-item';
 import { launchApp, pressButton, pressDrawerRow, renderApp, renderWindow } from '@/test/render-app';
 
 beforeEach(() => {

@@ -24,6 +24,10 @@ async function openRenameSheet(name: string) {
     await pressButton('Rename');
 }
 
+function dismissSheet() {
+    return fireEvent(screen.getByTestId('overlay'), 'accessibilityEscape');
+}
+
 async function submitName(name: string) {
     const field = await screen.findByLabelText('Name');
     await fireEvent.changeText(field, name);
@@ -74,7 +78,7 @@ test('keeps a typed name when its sheet is dismissed', async () => {
     await pressButton('New Topic');
     await fireEvent.changeText(await screen.findByLabelText('Name'), 'Gift Ideas');
 
-    await pressButton('Close');
+    await dismissSheet();
     await pressButton('New Topic');
 
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Gift Ideas');
@@ -85,7 +89,7 @@ test('does not offer the typed name of one topic for another', async () => {
     await openRenameSheet('Food');
     await fireEvent.changeText(await screen.findByLabelText('Name'), 'Recipes');
 
-    await pressButton('Close');
+    await dismissSheet();
     await openRenameSheet('Travel');
 
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Travel');

@@ -22,3 +22,9 @@ test.each(Object.entries(COLOR_NAMES))('reads every %s name as its color', (lang
         expect(parseSearchQuery(words, language).filter).toEqual({ colors: [color] });
     }
 });
+
+test('reads the color names of every given language', () => {
+    expect(parseSearchQuery('gul rot', 'sv-SE', 'de-DE').filter).toEqual({
+        colors: ['yellow', 'red'],
+    });
+});

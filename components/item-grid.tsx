@@ -91,7 +91,7 @@ export function ItemGrid({
     const contentWidth = (measuredWidth ?? screenWidth) - 2 * margin;
     const columnCount = getColumnCount(contentWidth, PixelRatio.getFontScale());
 
-    const { scrollToStart, setAnchorIndex } = useGridPosition(listRef, {
+    const { scrollToStart, setVisibleIndexes } = useGridPosition(listRef, {
         listKey: JSON.stringify(filter),
         columnCount,
     });
@@ -154,7 +154,7 @@ export function ItemGrid({
                 onEndReached={loadNextPage}
                 onEndReachedThreshold={3}
                 onViewableItemsChanged={({ viewableItems }) => {
-                    setAnchorIndex(viewableItems[0]?.index ?? 0);
+                    setVisibleIndexes(viewableItems.flatMap(({ index }) => index ?? []));
                     reportVisibleCards(viewableItems.map(({ item }) => item).filter(isCard));
                 }}
             />

@@ -1,5 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type RefObject, useCallback, useEffect, useRef } from 'react';
+import { Mutex } from 'async-mutex';
+import { type RefObject, useCallback, useEffect, useRef, useState } from 'react';
 
 interface GridLayout {
     /** Changes when the grid shows another list. */
@@ -9,8 +10,8 @@ interface GridLayout {
 
 interface GridPosition {
     scrollToStart(): void;
-    /** Names the row that stays in view when the number of columns changes. */
-    setAnchorIndex(rowIndex: number): void;
+    /** Reports the rows in view. One of them stays in view when the number of columns changes. */
+    setVisibleIndexes(rowIndexes: readonly number[]): void;
 }
 
 /** Starts a new list at its top, and keeps the user's position when the columns change. */
@@ -20,6 +21,8 @@ export function useGridPosition<Row>(
 ): GridPosition {
     const anchorIndexRef = useRef(0);
     const previousLayoutRef = useRef({ listKey, columnCount });
+    // A resize can change the columns several times, and `scrollToIndex` takes several frames.
+    const [restoreMutex] = useState(() => new Mutex());
 
     const scrollToStart = useCallback(() => {
         const list = listRef.current;
@@ -34,13 +37,20 @@ export function useGridPosition<Row>(
         if (listKey !== previousLayout.listKey) {
             scrollToStart();
         } else if (columnCount !== previousLayout.columnCount && anchorIndexRef.current > 0) {
-            listRef.current?.scrollToIndex({ index: anchorIndexRef.current, animated: false });
+            restoreMutex.runExclusive(() =>
+                listRef.current?.scrollToIndex({ index: anchorIndexRef.current, animated: false })
+            );
         }
-    }, [columnCount, listKey, listRef, scrollToStart]);
+    }, [columnCount, listKey, listRef, restoreMutex, scrollToStart]);
 
-    function setAnchorIndex(rowIndex: number): void {
-        anchorIndexRef.current = rowIndex;
+    function setVisibleIndexes(rowIndexes: readonly number[]): void {
+        const [firstIndex] = rowIndexes;
+        if (firstIndex === undefined || restoreMutex.isLocked()) return;
+        // An anchor that is still in view stays, so that repeated resizing does not drift upward.
+        if (firstIndex === 0 || !rowIndexes.includes(anchorIndexRef.current)) {
+            anchorIndexRef.current = firstIndex;
+        }
     }
 
-    return { scrollToStart, setAnchorIndex };
+    return { scrollToStart, setVisibleIndexes };
 }

@@ -34,7 +34,7 @@ export function TopicAndColor({ item }: { item: Item }): ReactElement {
             <ColorPicker
                 value={item.color}
                 dotSize={24}
-                className="-mx-2.5"
+                className="-mx-1.5 w-[216px] max-w-[264px] grow"
                 onValueChange={(color) => editItems([item.id], { type: 'color', color })}
             />
             <TopicPickerSheet

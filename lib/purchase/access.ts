@@ -1,5 +1,6 @@
 import { type Entitlement, isLocked, isPurchased } from '@/stores/db/entitlement';
-import { getRemainingDayCount } from '@/utils/trial';
+import { countRemainingDays } from '@/utils/remaining-days';
+import { TRIAL_DAY_COUNT } from '@/utils/trial';
 
 export type Access =
     { status: 'trial'; remainingDayCount: number } | { status: 'locked' } | { status: 'purchased' };
@@ -7,6 +8,7 @@ export type Access =
 export function getAccess(entitlement: Entitlement, time: number): Access {
     if (isPurchased(entitlement)) return { status: 'purchased' };
     if (isLocked(entitlement, time)) return { status: 'locked' };
-    const remainingDayCount = getRemainingDayCount(entitlement.trialStart ?? time, time);
+    const trialStart = entitlement.trialStart ?? time;
+    const remainingDayCount = countRemainingDays(trialStart, TRIAL_DAY_COUNT, time);
     return { status: 'trial', remainingDayCount };
 }

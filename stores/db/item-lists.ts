@@ -3,6 +3,7 @@ import type { ItemColor } from '@/utils/item-colors';
 import type { ItemKind } from '@/utils/item-kinds';
 import { CARD_JSON } from './item-queries';
 import type { ItemCard } from './item-types';
+import { createMatchExpression } from './match-expression';
 import { getHeadingToken } from './search-index';
 import { TAGGED_ITEMS } from './tag-summaries';
 import { type RowReader, selectObjects, selectValues } from './transaction';
@@ -99,16 +100,10 @@ function createSearchSection(filter: ItemFilter, matchExpression: string): ListS
     };
 }
 
-/** Quotes every token, so that nothing a user types is read as FTS5 syntax. */
-function createMatchExpression(tokens: readonly string[]): string {
-    const prefixes = tokens.map((token) => `"${token.replaceAll('"', '""')}"*`);
-    return `(${prefixes.join(' AND ') || '""'})`;
-}
-
-function createSections(filter: ItemFilter): ListSection[] {
+async function createSections(reader: RowReader, filter: ItemFilter): Promise<ListSection[]> {
     if (!filter.searchTokens) return [createBrowseSection(filter)];
-    const anywhere = createMatchExpression(filter.searchTokens);
-    const inHeading = createMatchExpression(filter.searchTokens.map(getHeadingToken));
+    const anywhere = await createMatchExpression(reader, filter.searchTokens);
+    const inHeading = await createMatchExpression(reader, filter.searchTokens.map(getHeadingToken));
     return [
         createSearchSection(filter, inHeading),
         createSearchSection(filter, `${anywhere} NOT ${inHeading}`),
@@ -122,7 +117,7 @@ export async function getItemPage(
     cursor: ListCursor = LIST_START
 ): Promise<ItemPage> {
     const cards: ItemCard[] = [];
-    for (const [sectionIndex, section] of createSections(filter).entries()) {
+    for (const [sectionIndex, section] of (await createSections(reader, filter)).entries()) {
         if (sectionIndex < cursor.sectionIndex) continue;
         const { sortKey } = sectionIndex === cursor.sectionIndex ? cursor : LIST_START;
         // Numbers are bound as floats, and FTS5 uses a rowid bound only when it is an integer.
@@ -143,7 +138,7 @@ export async function getItemPage(
 /** Returns the id of every item in the list, in its order. */
 export async function getItemIds(reader: RowReader, filter: ItemFilter): Promise<string[]> {
     let itemIds: string[] = [];
-    for (const { source, parameters, sortColumn } of createSections(filter)) {
+    for (const { source, parameters, sortColumn } of await createSections(reader, filter)) {
         const sql = `SELECT items.id AS value ${source} ORDER BY ${sortColumn} DESC`;
         itemIds = itemIds.concat(await selectValues(reader, sql, parameters));
     }
@@ -198,7 +193,7 @@ export async function getNeighborIds(
         );
     }
 
-    const sections = createSections(filter);
+    const sections = await createSections(reader, filter);
     const matches = await Promise.all(sections.map((section) => selectIds(section, '=', itemKey)));
     const itemSectionIndex = Math.max(
         0,
@@ -229,7 +224,10 @@ export interface MatchCounts {
 export async function countItems(reader: RowReader, filter: ItemFilter): Promise<MatchCounts> {
     const unrestrictedFilter = { ...filter, isArchived: undefined };
     const { source, parameters } = filter.searchTokens
-        ? createSearchSection(unrestrictedFilter, createMatchExpression(filter.searchTokens))
+        ? createSearchSection(
+              unrestrictedFilter,
+              await createMatchExpression(reader, filter.searchTokens)
+          )
         : createBrowseSection(unrestrictedFilter);
     const [counts] = await reader.getRows<MatchCounts>(
         `SELECT total(NOT is_archived) AS unarchivedCount, total(is_archived) AS archivedCount

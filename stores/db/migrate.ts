@@ -17,6 +17,10 @@ const CONNECTION_SETTINGS = `
     PRAGMA temp_store = MEMORY;
     PRAGMA wal_autocheckpoint = 8000;`;
 
+/** A view of the search index's terms, which belongs to the connection. */
+const CREATE_SEARCH_TERMS = `
+    CREATE VIRTUAL TABLE IF NOT EXISTS temp.search_terms USING fts5vocab (main, item_search, instance);`;
+
 export class NewerDatabaseError extends Error {
     constructor(version: number) {
         super(`user_version is ${version}; this release reads up to ${MIGRATIONS.length}`);
@@ -30,7 +34,7 @@ export async function migrateDatabase(database: Database): Promise<void> {
     const version = row?.user_version ?? 0;
     if (version > MIGRATIONS.length) throw new NewerDatabaseError(version);
 
-    await database.executeScript(CONNECTION_SETTINGS);
+    await database.executeScript(CONNECTION_SETTINGS + CREATE_SEARCH_TERMS);
     for (const [index, migration] of MIGRATIONS.entries()) {
         if (index < version) continue;
         await runInTransaction(database, () =>

@@ -50,3 +50,13 @@ test('restricts a search to a tag', async () => {
 
     expect(await getItemIds(store, { tagKey: 'figs', searchTokens: ['jam'] })).toEqual([itemId]);
 });
+
+test.each([1, 3, 40])('finds all %i words that complete a long prefix', async (wordCount) => {
+    const store = await openTestStore();
+    await insertTestItem(store, { bodyText: 'bridal brief' });
+    for (let index = 0; index < wordCount; index++) {
+        await insertTestItem(store, { bodyText: `bridge${'s'.repeat(index)}` });
+    }
+
+    expect(await getItemIds(store, { searchTokens: ['bridge'] })).toHaveLength(wordCount);
+});

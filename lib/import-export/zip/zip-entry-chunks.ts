@@ -10,7 +10,7 @@ const STORED = 0;
 const DEFLATED = 8;
 const STORED_CHUNK_LENGTH = 128 * 1024;
 /** Small, because DEFLATE expands a chunk up to a thousand times. */
-const DEFLATED_CHUNK_LENGTH = 8 * 1024;
+const DEFLATED_CHUNK_LENGTH = 2 * 1024;
 
 function createInflater(entry: ZipEntry): (chunk: Uint8Array, isLast: boolean) => Uint8Array[] {
     const output: Uint8Array[] = [];

@@ -14,7 +14,7 @@ export interface ZipWriter {
 }
 
 /** Bounds the time that one synchronous compression step takes. */
-const SLICE_LENGTH = 32 * 1024;
+const SLICE_LENGTH = 8 * 1024;
 const FASTEST_COMPRESSION = { level: 1 } as const;
 
 /** Streams entries to `writer`, one at a time. The caller commits or aborts `writer`. */

@@ -30,6 +30,12 @@ async function reopenApp({ runtime, services }: App) {
     await waitFor(() => expect(getOpeningCount()).toBeGreaterThan(openingCount));
 }
 
+/** Waits for the launch's store query first: a trial that ends during it ends on opening. */
+async function endTrialWhileOpen({ runtime, services }: App) {
+    await waitFor(() => expect(runtime.purchaseController.getState().checkedOpeningCount).toBe(1));
+    await act(() => services.clock.advanceTime(5 * millisecondsInDay));
+}
+
 describe('during the trial', () => {
     test('the library states the terms until the line is dismissed', async () => {
         await renderApp();
@@ -61,22 +67,22 @@ describe('during the trial', () => {
     });
 
     test('its end shows in the library without opening the paywall', async () => {
-        const { services } = await renderApp();
+        const app = await renderApp();
         await screen.findByText(TRIAL_LINE);
 
-        await act(() => services.clock.advanceTime(5 * millisecondsInDay));
+        await endTrialWhileOpen(app);
 
         await screen.findByText('Your free days are over.');
         expect(queryPaywall()).toBeNull();
     });
 
     test('its end under an open sheet puts the paywall above the sheet', async () => {
-        const { services } = await renderApp({
+        const app = await renderApp({
             seedStore: (store) => insertTestItem(store, { title: 'Lemons' }),
         });
         await selectCards('Lemons');
         await pressButton('Set Topic');
-        await act(() => services.clock.advanceTime(5 * millisecondsInDay));
+        await endTrialWhileOpen(app);
 
         await fireEvent.changeText(screen.getByLabelText('Find or create a topic'), 'Fruit');
         await pressButton(/^Create/);

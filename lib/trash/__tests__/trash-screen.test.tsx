@@ -4,19 +4,18 @@ import { getItem } from '@/stores/db/item-queries';
 import { createTestServices, openTestStore } from '@/test/create-test-services';
 import { TEST_START_TIME } from '@/test/fakes/clock';
 import { insertTestItem } from '@/test/insert-test-item';
-import { endTrial } from '@/test/purchase';
+import { closePaywall, endTrial } from '@/test/purchase';
 import { pressButton, pressDrawerRow, renderApp } from '@/test/render-app';
 
+async function insertTrashedItems(store) {
+    for (const title of ['Lamps', 'Rivers']) {
+        await insertTestItem(store, { title, deletedAt: TEST_START_TIME });
+    }
+}
+
 async function renderTrash() {
-    const app = await renderApp({
-        async seedStore(store) {
-            for (const title of ['Lamps', 'Rivers']) {
-                await insertTestItem(store, { title, deletedAt: TEST_START_TIME });
-            }
-        },
-    });
+    await renderApp({ seedStore: insertTrashedItems });
     await pressDrawerRow('Trash');
-    return app;
 }
 
 test('Delete Now removes one item after a confirmation', async () => {
@@ -40,8 +39,11 @@ test('Empty Trash removes nothing when it is cancelled', async () => {
 });
 
 test('Empty Trash works after the trial', async () => {
-    const { store } = await renderTrash();
-    await endTrial(store);
+    await renderApp({
+        seedStore: (store) => Promise.all([endTrial(store), insertTrashedItems(store)]),
+    });
+    await closePaywall();
+    await pressDrawerRow('Trash');
 
     await pressButton('Empty Trash');
     await screen.findByText(/^2 items will be removed/);
